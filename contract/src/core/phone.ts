@@ -1,0 +1,16 @@
+import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { latinDigits } from './digits.js';
+
+/** A mobile number in E.164, or null. One without a country code belongs to `country`. */
+export function normalisePhone(typed: string, country: string): string | null {
+  const parsed = parsePhoneNumberFromString(latinDigits(typed), {
+    defaultCountry: country as CountryCode,
+    extract: false,
+  });
+  return parsed?.isValid() && !parsed.ext ? parsed.number : null;
+}
+
+/** `+201001234567` as people read it. */
+export function formatPhone(e164: string): string {
+  return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
+}

@@ -1,0 +1,3 @@
+export * from './city-index.js';
+export * from './distance.js';
+export * from './region.js';

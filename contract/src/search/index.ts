@@ -1,0 +1,3 @@
+export * from './api.js';
+export * from './query.js';
+export * from './results.js';
