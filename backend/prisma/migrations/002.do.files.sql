@@ -1,0 +1,28 @@
+CREATE TYPE "FilePurpose" AS ENUM ('photo', 'document');
+
+CREATE TYPE "DocumentKind" AS ENUM ('id_front', 'id_back', 'licence');
+
+CREATE TYPE "DocumentStatus" AS ENUM ('pending', 'approved', 'rejected');
+
+CREATE TABLE files (
+  key uuid PRIMARY KEY,
+  "ownerId" uuid NOT NULL REFERENCES users,
+  purpose "FilePurpose" NOT NULL,
+  "createdAt" timestamptz(3) NOT NULL
+);
+CREATE INDEX files_by_owner ON files ("ownerId");
+
+CREATE TABLE documents (
+  id uuid PRIMARY KEY,
+  "userId" uuid NOT NULL REFERENCES users,
+  kind "DocumentKind" NOT NULL,
+  "fileKey" uuid NOT NULL UNIQUE REFERENCES files,
+  "expiresOn" date,
+  status "DocumentStatus" NOT NULL DEFAULT 'pending',
+  reason text,
+  "reviewedBy" uuid REFERENCES users,
+  "createdAt" timestamptz(3) NOT NULL,
+  CHECK ((kind = 'licence') = ("expiresOn" IS NOT NULL))
+);
+CREATE INDEX documents_by_user ON documents ("userId");
+CREATE INDEX documents_waiting ON documents ("createdAt", id) WHERE status = 'pending';

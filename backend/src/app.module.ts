@@ -1,0 +1,38 @@
+import { type DynamicModule, Module, type ValueProvider } from '@nestjs/common';
+import { AuthModule } from './auth/auth.module.js';
+import { DemoModule } from './demo/demo.module.js';
+import { FilesModule } from './files/files.module.js';
+import { HealthModule } from './health/health.module.js';
+import { LimitsModule } from './limits/limits.module.js';
+import { RealtimeModule } from './realtime/realtime.module.js';
+import { RedisModule } from './redis/redis.module.js';
+import { RegionModule } from './region/region.module.js';
+import { SearchModule } from './search/search.module.js';
+import { SweepModule } from './sweep/sweep.module.js';
+import { TripsModule } from './trips/trips.module.js';
+import { UsersModule } from './users/users.module.js';
+
+@Module({
+  imports: [
+    RedisModule,
+    LimitsModule,
+    SweepModule,
+    RealtimeModule,
+    // Search comes first among the routes, which Express tries in order.
+    SearchModule,
+    AuthModule,
+    HealthModule,
+    RegionModule,
+    UsersModule,
+    FilesModule,
+    TripsModule,
+    DemoModule,
+  ],
+})
+export class AppModule {
+  /** `basics` are what is checked and opened before Nest starts; every module can inject them. */
+  static with(basics: ValueProvider[], imports: DynamicModule['imports']): DynamicModule {
+    const exports = basics.map(({ provide }) => provide);
+    return { module: AppModule, global: true, providers: basics, exports, imports };
+  }
+}

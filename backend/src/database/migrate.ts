@@ -1,0 +1,28 @@
+import Postgrator from 'postgrator';
+import { packagePath } from '../common/paths.js';
+import { StartupError } from '../common/startup-error.js';
+import type { RunScript } from './connection.js';
+
+const MIGRATION_LOCK = 7_355_001;
+
+/** All or nothing, and one server at a time. */
+export async function migrate(run: RunScript): Promise<void> {
+  const folder = packagePath('prisma/migrations').replaceAll('\\', '/');
+  const postgrator = new Postgrator({
+    driver: 'pg',
+    migrationPattern: `${folder.replace(/[*?[\]{}()!]/g, '[$&]')}/*.sql`,
+    newline: 'LF',
+    execQuery: run,
+  });
+  await run(`BEGIN; SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`);
+  try {
+    if ((await postgrator.getDatabaseVersion()) > (await postgrator.getMaxVersion())) {
+      throw new StartupError('The database was written by a newer Sekka; upgrade this server.');
+    }
+    await postgrator.migrate();
+    await run('COMMIT');
+  } catch (error) {
+    await run('ROLLBACK');
+    throw error;
+  }
+}

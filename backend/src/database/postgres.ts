@@ -1,0 +1,43 @@
+import { createHash } from 'node:crypto';
+import { PrismaPg } from '@prisma/adapter-pg';
+import pg from 'pg';
+import type { Log } from '../common/log.js';
+import { messageOf, StartupError } from '../common/startup-error.js';
+import type { Connection } from './connection.js';
+
+/** SQL that starts with this is prepared once on each connection, not planned on each call. */
+export const PREPARED = '/* prepared */';
+
+function statementName({ sql }: { sql: string }): string {
+  return sql.startsWith(PREPARED) ? createHash('sha1').update(sql).digest('base64url') : '';
+}
+
+export function openPostgres(url: string, log: Log): Connection {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    // The adapter sends instants without a zone.
+    options: '-c timezone=UTC',
+  });
+  const report = (err: Error): void => log.warn({ err }, 'database connection lost');
+  pool.on('error', report);
+  return {
+    adapter: new PrismaPg(pool, {
+      statementNameGenerator: statementName,
+      onConnectionError: report,
+    }),
+    withScripts: async (use) => {
+      const client = await pool.connect().catch((error: unknown) => {
+        throw new StartupError(
+          `The database at DATABASE_URL cannot be reached: ${messageOf(error)}.`,
+        );
+      });
+      try {
+        await use(async (sql) => ({ rows: [await client.query(sql)].flat().at(-1)?.rows ?? [] }));
+      } finally {
+        client.release();
+      }
+    },
+    close: () => pool.end(),
+  };
+}

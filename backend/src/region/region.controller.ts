@@ -1,0 +1,31 @@
+import type { Server } from 'node:http';
+import { Controller, Inject, Query } from '@nestjs/common';
+import { HttpAdapterHost } from '@nestjs/core';
+import { type QueryOf, regionApi, type ReplyOf } from '@sekka/contract';
+import { Route } from '../common/route.js';
+import { listeningUrl } from '../http/address.js';
+import { SETTINGS, type Settings } from '../settings/settings.js';
+import { RegionService } from './region.service.js';
+
+@Controller()
+export class RegionController {
+  constructor(
+    private readonly regions: RegionService,
+    private readonly host: HttpAdapterHost,
+    @Inject(SETTINGS) private readonly settings: Settings,
+  ) {}
+
+  @Route(regionApi.region)
+  region(): ReplyOf<typeof regionApi.region> {
+    const url =
+      this.settings.PUBLIC_URL ?? listeningUrl(this.host.httpAdapter.getHttpServer() as Server);
+    return { ...this.regions.region, demo: this.settings.DEMO, publicUrl: url.replace(/\/+$/, '') };
+  }
+
+  @Route(regionApi.cities)
+  cities(
+    @Query({ schema: regionApi.cities.query }) { q }: QueryOf<typeof regionApi.cities>,
+  ): ReplyOf<typeof regionApi.cities> {
+    return { items: this.regions.cities.suggest(q).map(({ id, names }) => ({ id, names })) };
+  }
+}

@@ -1,0 +1,147 @@
+import { Injectable } from '@nestjs/common';
+import type { TripStatus } from '@sekka/contract';
+import { Clock } from '../common/clock.js';
+import type { Work } from '../database/database.js';
+import type { Prisma, Trip } from '../generated/client.js';
+import { Events } from '../realtime/events.js';
+import { RegionService } from '../region/region.service.js';
+import { rebuildSearchRows } from './search-rows.js';
+import { completeTimes } from './timetable.js';
+
+/** What a driver sets. Cities are ids; a stop's time is null where it is to be estimated. */
+export interface TripTerms {
+  vehicleId: string;
+  originCity: string;
+  destCity: string;
+  stops: string[];
+  stopTimes: (Date | null)[];
+  departAt: Date;
+  arriveAt: Date;
+  seatsOffered: number;
+  seatPrice: string;
+  wholePrice: string | null;
+  instantBook: boolean;
+  meetingPoint: string | null;
+}
+
+export interface NewTrip extends TripTerms {
+  id?: string;
+  driverId: string;
+  status: 'draft' | 'published';
+}
+
+type Schedule = Pick<Trip, 'stopTimes' | 'stopEstimated' | 'travelDay'>;
+
+/**
+ * Every change to a trip goes through here, which keeps the search rows true in the same
+ * transaction and tells the trip's watchers. Callers check the rules.
+ */
+@Injectable()
+export class TripWriter {
+  constructor(
+    private readonly clock: Clock,
+    private readonly regions: RegionService,
+    private readonly events: Events,
+  ) {}
+
+  async create(work: Work, trips: NewTrip[]): Promise<Trip[]> {
+    const createdAt = this.clock.now();
+    const created = await work.tx.trip.createManyAndReturn({
+      data: trips.map((trip) => ({ ...trip, ...this.schedule(trip), createdAt })),
+    });
+    await rebuildSearchRows(work, idsOf(created));
+    return created;
+  }
+
+  /** The trip, held against every other writer until the transaction ends. */
+  async lock({ tx }: Work, id: string): Promise<Trip | null> {
+    await tx.$executeRaw`SELECT FROM trips WHERE id = ${id}::uuid FOR NO KEY UPDATE`;
+    return tx.trip.findUnique({ where: { id } });
+  }
+
+  changeTerms(work: Work, id: string, terms: TripTerms): Promise<Trip[]> {
+    return this.change(work, [id], {
+      ...terms,
+      ...this.schedule(terms),
+      version: { increment: 1 },
+    });
+  }
+
+  setStatus(work: Work, ids: string[], status: TripStatus): Promise<Trip[]> {
+    return this.change(work, ids, { status });
+  }
+
+  /** Takes seats of a locked trip, or gives them back, filling or reopening it. */
+  moveSeats(work: Work, trip: Trip, taken: number): Promise<Trip[]> {
+    const seatsBooked = trip.seatsBooked + taken;
+    const onSale = trip.status === 'published' || trip.status === 'full';
+    const status = seatsBooked === trip.seatsOffered ? 'full' : 'published';
+    return this.change(work, [trip.id], { seatsBooked, status: onSale ? status : undefined });
+  }
+
+  /** After a change to a vehicle, which is one of the terms of its coming trips. */
+  async vehicleChanged(work: Work, vehicleId: string): Promise<void> {
+    const ids = await this.lockComing(work, { vehicleId });
+    await this.change(work, ids, { version: { increment: 1 } });
+  }
+
+  /** After a change to a driver's verification or licence, which decide what can be found. */
+  async driverChanged(work: Work, driverId: string): Promise<void> {
+    await rebuildSearchRows(work, await this.lockComing(work, { driverId }));
+  }
+
+  private async lockComing({ tx }: Work, where: Prisma.TripWhereInput): Promise<string[]> {
+    const status = { in: ['published', 'full'] satisfies TripStatus[] };
+    const ids = idsOf(
+      await tx.trip.findMany({ where: { ...where, status }, select: { id: true } }),
+    );
+    await tx.$executeRaw`
+      SELECT FROM trips WHERE id = ANY(${ids}::uuid[]) ORDER BY id FOR NO KEY UPDATE`;
+    return ids;
+  }
+
+  private async change(
+    work: Work,
+    ids: string[],
+    data: Prisma.TripUncheckedUpdateManyInput,
+  ): Promise<Trip[]> {
+    const changed = await work.tx.trip.updateManyAndReturn({ where: { id: { in: ids } }, data });
+    await rebuildSearchRows(work, ids);
+    for (const trip of changed) this.announce(work, trip);
+    return changed;
+  }
+
+  private announce(work: Work, trip: Trip): void {
+    if (trip.status === 'draft') return;
+    this.events.toTripWatchers(work, trip.id, {
+      type: 'trip.updated',
+      tripId: trip.id,
+      trip: {
+        status: trip.status,
+        version: trip.version,
+        seatsOffered: trip.seatsOffered,
+        seatsLeft: trip.seatsOffered - trip.seatsBooked,
+        seatPrice: trip.seatPrice.toFixed(2),
+        wholePrice: trip.wholePrice?.toFixed(2) ?? null,
+      },
+    });
+  }
+
+  private schedule(terms: TripTerms): Schedule {
+    const route = [terms.originCity, ...terms.stops, terms.destCity];
+    const given = terms.stops.map((_, index) => terms.stopTimes[index] ?? null);
+    const times = completeTimes(
+      route.map((city) => this.regions.city('stops', city)),
+      [terms.departAt, ...given, terms.arriveAt],
+    );
+    return {
+      stopTimes: times.slice(1, -1),
+      stopEstimated: given.map((time) => time === null),
+      travelDay: new Date(this.regions.dayOf(terms.departAt)),
+    };
+  }
+}
+
+function idsOf(rows: { id: string }[]): string[] {
+  return rows.map(({ id }) => id);
+}
