@@ -1,10 +1,21 @@
 import { StartupError } from './common/startup-error.js';
+import { SAMPLE_ACCOUNTS } from './demo/people.js';
 import { startServer } from './server.js';
-import { loadSettings } from './settings/settings.js';
+import { loadSettings, type Settings } from './settings/settings.js';
+
+function sampleAccounts({ SMS_GATEWAY_URL }: Settings): string {
+  const accounts = Object.entries(SAMPLE_ACCOUNTS).map(
+    ([role, { phone }]) => `  ${role.padEnd(10)} ${phone}`,
+  );
+  const delivery = SMS_GATEWAY_URL ? 'goes to your SMS gateway' : 'appears in this log';
+  return ['Sample accounts:', ...accounts, `The sign-in code ${delivery}.`].join('\n');
+}
 
 try {
-  const server = await startServer(loadSettings(process.env));
+  const settings = loadSettings(process.env);
+  const server = await startServer(settings);
   console.log(`Sekka is running at ${server.url}`);
+  if (settings.DEMO) console.log(sampleAccounts(settings));
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.on(signal, () => (closing ??= server.close().then(() => process.exit(0))));
