@@ -42,3 +42,9 @@ test('watchers hear of committed changes only, and only while they watch', async
     ['published', 1],
   ]);
 });
+
+test('a locked trip reads the same as any other', async () => {
+  const { id } = await addTrip(server, { stops: ['tanta'], wholePrice: '2000.50' });
+  const locked = await server.transact((work) => server.get(TripWriter).lock(work, id));
+  expect(locked).toEqual(await server.db.trip.findUnique({ where: { id } }));
+});

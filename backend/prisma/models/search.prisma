@@ -1,21 +1,22 @@
 model TripLeg {
-  /// One row for each ordered pair of cities on a bookable trip. Only TripWriter writes here.
+  /// One row for each ordered pair of cities on a trip on sale. Only TripWriter writes here.
   tripId      String      @db.Uuid
-  fromCity    String
-  toCity      String
-  boardAt     DateTime    @db.Timestamptz(3)
-  alightAt    DateTime    @db.Timestamptz(3)
-  departAt    DateTime    @db.Timestamptz(3)
+  boardMs     BigInt
+  rideMs      BigInt
+  departMs    BigInt
+  seatCents   Int
+  /// 0 unless the whole vehicle is free to book.
+  wholeCents  Int
+  vehicleType VehicleType
+  seatsLeft   Int         @db.SmallInt
+  /// One bit for each amenity, in the order of the contract's list.
+  amenities   Int         @db.SmallInt
+  instantBook Boolean
   estimated   Boolean
   fromStart   Boolean
   toEnd       Boolean
-  seatsLeft   Int         @db.SmallInt
-  seatPrice   Decimal     @db.Decimal(12, 2)
-  /// Null unless the whole vehicle is free to book.
-  wholePrice  Decimal?    @db.Decimal(12, 2)
-  vehicleType VehicleType
-  amenities   String[]
-  instantBook Boolean
+  fromCity    String
+  toCity      String
 
   @@id([tripId, fromCity, toCity])
   @@map("trip_legs")

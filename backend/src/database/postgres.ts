@@ -16,8 +16,8 @@ export function openPostgres(url: string, log: Log): Connection {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
-    // The adapter sends instants without a zone.
-    options: '-c timezone=UTC',
+    // The adapter sends instants without a zone. Compiling costs more than any query here saves.
+    options: '-c timezone=UTC -c jit=off',
   });
   const report = (err: Error): void => log.warn({ err }, 'database connection lost');
   pool.on('error', report);

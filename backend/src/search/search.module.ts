@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { AlternativesService } from './alternatives.service.js';
+import { PopularService } from './popular.service.js';
+import { SearchController } from './search.controller.js';
+import { SearchService } from './search.service.js';
 
-@Module({})
+@Module({
+  controllers: [SearchController],
+  providers: [SearchService, AlternativesService, PopularService],
+})
 export class SearchModule {}

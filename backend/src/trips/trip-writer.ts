@@ -2,10 +2,11 @@ import { Injectable } from '@nestjs/common';
 import type { TripStatus } from '@sekka/contract';
 import { Clock } from '../common/clock.js';
 import type { Work } from '../database/database.js';
-import type { Prisma, Trip } from '../generated/client.js';
+import { PREPARED } from '../database/postgres.js';
+import { Prisma, type Trip } from '../generated/client.js';
 import { Events } from '../realtime/events.js';
 import { RegionService } from '../region/region.service.js';
-import { rebuildSearchRows } from './search-rows.js';
+import { addSearchRows, rebuildSearchRows, saveSeats } from './search-rows.js';
 import { completeTimes } from './timetable.js';
 
 /** What a driver sets. Cities are ids; a stop's time is null where it is to be estimated. */
@@ -32,6 +33,10 @@ export interface NewTrip extends TripTerms {
 
 type Schedule = Pick<Trip, 'stopTimes' | 'stopEstimated' | 'travelDay'>;
 
+const TRIP_COLUMNS = Object.values(Prisma.TripScalarFieldEnum).map((column) => `"${column}"`);
+const LOCK_TRIP = `${PREPARED}
+  SELECT ${TRIP_COLUMNS.join()} FROM trips WHERE id = $1::uuid FOR NO KEY UPDATE`;
+
 /**
  * Every change to a trip goes through here, which keeps the search rows true in the same
  * transaction and tells the trip's watchers. Callers check the rules.
@@ -46,17 +51,21 @@ export class TripWriter {
 
   async create(work: Work, trips: NewTrip[]): Promise<Trip[]> {
     const createdAt = this.clock.now();
+    // A change to the driver or vehicle cannot see these trips yet, so it must wait or be awaited.
+    await work.tx.$executeRaw`
+      SELECT FROM users u JOIN vehicles v ON v."ownerId" = u.id
+      WHERE v.id = ANY(${trips.map(({ vehicleId }) => vehicleId)}::uuid[]) FOR SHARE`;
     const created = await work.tx.trip.createManyAndReturn({
       data: trips.map((trip) => ({ ...trip, ...this.schedule(trip), createdAt })),
     });
-    await rebuildSearchRows(work, idsOf(created));
+    await addSearchRows(work, idsOf(created));
     return created;
   }
 
   /** The trip, held against every other writer until the transaction ends. */
   async lock({ tx }: Work, id: string): Promise<Trip | null> {
-    await tx.$executeRaw`SELECT FROM trips WHERE id = ${id}::uuid FOR NO KEY UPDATE`;
-    return tx.trip.findUnique({ where: { id } });
+    const [trip] = await tx.$queryRawUnsafe<Trip[]>(LOCK_TRIP, id);
+    return trip ?? null;
   }
 
   changeTerms(work: Work, id: string, terms: TripTerms): Promise<Trip[]> {
@@ -72,11 +81,14 @@ export class TripWriter {
   }
 
   /** Takes seats of a locked trip, or gives them back, filling or reopening it. */
-  moveSeats(work: Work, trip: Trip, taken: number): Promise<Trip[]> {
+  async moveSeats(work: Work, trip: Trip, taken: number): Promise<Trip[]> {
     const seatsBooked = trip.seatsBooked + taken;
     const onSale = trip.status === 'published' || trip.status === 'full';
     const status = seatsBooked === trip.seatsOffered ? 'full' : 'published';
-    return this.change(work, [trip.id], { seatsBooked, status: onSale ? status : undefined });
+    const moved: Trip = { ...trip, seatsBooked, status: onSale ? status : trip.status };
+    await saveSeats(work, moved);
+    this.announce(work, moved);
+    return [moved];
   }
 
   /** After a change to a vehicle, which is one of the terms of its coming trips. */
@@ -91,7 +103,8 @@ export class TripWriter {
   }
 
   private async lockComing({ tx }: Work, where: Prisma.TripWhereInput): Promise<string[]> {
-    const status = { in: ['published', 'full'] satisfies TripStatus[] };
+    // Drafts too, as one may be being published at this moment.
+    const status = { in: ['draft', 'published', 'full'] satisfies TripStatus[] };
     const ids = idsOf(
       await tx.trip.findMany({ where: { ...where, status }, select: { id: true } }),
     );

@@ -1,0 +1,99 @@
+import { Injectable } from '@nestjs/common';
+import {
+  type CalendarDay,
+  hasRoomFor,
+  type NearbyAlternative,
+  type QueryOf,
+  type searchApi,
+  type SearchQuery,
+  type SearchResults,
+  SORTS,
+  type TripDetail,
+} from '@sekka/contract';
+import { found } from '../common/api-error.js';
+import { Clock } from '../common/clock.js';
+import { Database } from '../database/database.js';
+import { RegionService } from '../region/region.service.js';
+import { dayIn, dayNumber, dayOfNumber } from '../region/zone.js';
+import { presentCalls, presentCard, statusAt, type TripFacts } from '../trips/trip.view.js';
+import { AlternativesService } from './alternatives.service.js';
+import { oneDay, readCriteria, readEnds, readZone } from './criteria.js';
+import { type FacetRow, facetsSql, presentFacets } from './facets.js';
+import { legs, passes, presentTally, rowsOf, SHAPES, TALLY, type TallyRow } from './legs.sql.js';
+import { nextCursor, type PageRow, pageSql, pageValues, tripSql } from './page.js';
+import { recordOf, statement } from './statement.js';
+
+// One statement, so that the page and its facets describe the same moment.
+const SEARCH = recordOf(SHAPES, (shape) =>
+  recordOf(SORTS, (sort) =>
+    statement<FacetRow & { page: PageRow[] }>(
+      `SELECT facets.*, ${pageSql(shape, sort)} AS page FROM (${facetsSql(shape)}) facets`,
+    ),
+  ),
+);
+
+const CALENDAR = recordOf(SHAPES, (shape) => {
+  const days = `SELECT day, ${TALLY} FROM ${legs(shape)} WHERE ${passes()} GROUP BY day`;
+  return statement<{ days: (TallyRow & { day: number })[] }>(`SELECT ${rowsOf(days)} AS days`);
+});
+
+// Only a trip whose driver may drive it has search rows.
+const DETAIL = statement<{ trip: TripFacts | null; listed: boolean }>(`
+  SELECT ${tripSql('$id::uuid')} AS trip,
+    EXISTS (SELECT FROM trip_legs WHERE "tripId" = $id::uuid) AS listed`);
+
+@Injectable()
+export class SearchService {
+  constructor(
+    private readonly db: Database,
+    private readonly regions: RegionService,
+    private readonly clock: Clock,
+    private readonly alternatives: AlternativesService,
+  ) {}
+
+  async search(query: SearchQuery): Promise<SearchResults> {
+    const criteria = readCriteria(query, oneDay(query.date), this.regions, this.clock.now());
+    const values = { ...criteria.values, ...pageValues(query) };
+    const row = await SEARCH[criteria.shape][query.sort](this.db, values);
+    const ride = { ...criteria.ends, seats: query.seats, private: query.private };
+    return {
+      items: row.page
+        .slice(0, query.limit)
+        .map(({ trip }) => presentCard(trip, ride, this.regions)),
+      nextCursor: nextCursor(row.page, query),
+      ...presentFacets(row),
+      alternatives: row.total === 0 ? await this.alternatives.forEmpty(criteria) : undefined,
+    };
+  }
+
+  async calendar(query: QueryOf<typeof searchApi.calendar>): Promise<CalendarDay[]> {
+    const now = this.clock.now();
+    const first = dayNumber(query.from ?? dayIn(readZone(query, this.regions), now));
+    const { shape, values } = readCriteria(query, { first, count: query.days }, this.regions, now);
+    const { days } = await CALENDAR[shape](this.db, values);
+    return Array.from({ length: query.days }, (_, index) => ({
+      date: dayOfNumber(first + index),
+      ...presentTally(days.find(({ day }) => day === first + index) ?? { count: 0, cents: null }),
+    }));
+  }
+
+  nearby(query: QueryOf<typeof searchApi.nearby>): Promise<NearbyAlternative[]> {
+    const criteria = readCriteria(query, oneDay(query.date), this.regions, this.clock.now());
+    return this.alternatives.nearby(criteria);
+  }
+
+  async trip(id: string, query: QueryOf<typeof searchApi.trip>): Promise<TripDetail> {
+    const ride = { ...query, ...readEnds(query, this.regions) };
+    const row = await DETAIL(this.db, { id });
+    const trip = found(row.trip?.status === 'draft' ? null : row.trip);
+    const card = presentCard(trip, ride, this.regions);
+    const status = statusAt(trip, this.clock.now());
+    return {
+      ...card,
+      status,
+      calls: presentCalls(trip, this.regions),
+      seatsBooked: trip.seatsBooked,
+      bookable: row.listed && status === 'published' && hasRoomFor(card, ride),
+    };
+  }
+}
