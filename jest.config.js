@@ -24,7 +24,13 @@ export default {
   workerIdleMemoryLimit: '2GB',
   projects: [
     { ...node, displayName: 'unit', testMatch: ['<rootDir>/{contract,backend}/src/**/*.spec.ts'] },
-    { ...node, displayName: 'embedded', testMatch: [apiTests], globals: { DATABASE: 'embedded' } },
+    {
+      ...node,
+      displayName: 'embedded',
+      // Process tests run backend/dist/main.js, so they need a fresh build.
+      testMatch: [apiTests, '<rootDir>/backend/test/**/*.process-spec.ts'],
+      globals: { DATABASE: 'embedded' },
+    },
     {
       ...node,
       displayName: 'postgres',
@@ -32,5 +38,7 @@ export default {
       testMatch: [apiTests, '<rootDir>/backend/test/**/*.race-spec.ts'],
       globals: { DATABASE: 'postgres' },
     },
+    // These start and stop a PostgreSQL and a Redis of their own, with scripts/services.js.
+    { ...node, displayName: 'cluster', testMatch: ['<rootDir>/backend/test/**/*.cluster-spec.ts'] },
   ],
 };

@@ -1,4 +1,6 @@
+import { script } from './run.js';
 import { ensure } from './steps.js';
 
-const named = process.argv.slice(2);
-for (const step of named.length > 0 ? named : ['server', 'web']) ensure(step);
+await script(async (named) => {
+  for (const step of named.length > 0 ? named : ['server', 'web']) await ensure(step);
+});
