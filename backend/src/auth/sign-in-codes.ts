@@ -15,7 +15,7 @@ import { Database, type Work } from '../database/database.js';
 import type { SignInCode } from '../generated/client.js';
 import { Secret } from '../settings/secret.js';
 import { Sweeper } from '../sweep/sweeper.js';
-import { SmsSender } from './sms.js';
+import { mayHaveSent, SmsSender } from './sms.js';
 
 const CODE_LIFE_MS = 10 * MINUTE_MS;
 const SENDS_AN_HOUR = 4;
@@ -70,6 +70,8 @@ export class SignInCodes {
       await this.sms.sendCode(phone, code, language);
     } catch (err) {
       this.log.error({ err }, 'sms failed');
+      // Otherwise a slow gateway would send without limit, and none of its codes would work.
+      if (mayHaveSent(err)) return;
       // A code that never left costs no send, and the earlier one still works.
       await this.db.client.signInCode.updateMany({
         where: { phoneHash: before.phoneHash, codeHash },

@@ -1,7 +1,13 @@
+import { unescape } from 'node:querystring';
 import type { Language } from '@sekka/contract';
 import type { Log } from '../common/log.js';
 
 const GATEWAY_TIMEOUT_MS = 10_000;
+
+/** A gateway that was too slow to answer may still have sent the message. */
+export function mayHaveSent(failure: unknown): boolean {
+  return (Object(failure) as Error).name === 'TimeoutError';
+}
 
 export abstract class SmsSender {
   abstract sendCode(to: string, code: string, language: Language): Promise<void>;
@@ -9,8 +15,12 @@ export abstract class SmsSender {
 
 /** For a server with no gateway: whoever reads its log can sign in. */
 export class LoggedSms extends SmsSender {
-  constructor(private readonly log: Log) {
+  private readonly log: Log;
+
+  constructor(log: Log) {
     super();
+    // Nobody could sign in if a quiet LOG_LEVEL hid the codes.
+    this.log = log.child({}, { level: 'warn' });
   }
 
   async sendCode(to: string, code: string): Promise<void> {
@@ -19,8 +29,19 @@ export class LoggedSms extends SmsSender {
 }
 
 export class GatewaySms extends SmsSender {
-  constructor(private readonly url: string) {
+  private readonly url: URL;
+  private readonly headers = new Headers({ 'content-type': 'application/json' });
+
+  constructor(address: string) {
     super();
+    this.url = new URL(address);
+    // fetch refuses an address with a password, and quotes it in the error that we would log.
+    const { username, password } = this.url;
+    if (username || password) {
+      const pair = Buffer.from(unescape(`${username}:${password}`));
+      this.headers.set('authorization', `Basic ${pair.toString('base64')}`);
+      this.url.username = this.url.password = '';
+    }
   }
 
   async sendCode(to: string, code: string, language: Language): Promise<void> {
@@ -30,7 +51,7 @@ export class GatewaySms extends SmsSender {
         : `Your Sekka code is ${code}. Do not share it.`;
     const reply = await fetch(this.url, {
       method: 'POST',
-      headers: { 'content-type': 'application/json' },
+      headers: this.headers,
       body: JSON.stringify({ to, text }),
       redirect: 'error',
       signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
