@@ -29,6 +29,20 @@ export class Sessions {
       await db.transact((work) => this.end(work, idle));
       return false;
     });
+    // The order to close may never arrive from another server, as when Redis was away.
+    sweeper.add('close the sockets of ended sessions', async () => {
+      await this.closeEnded(events.connectedSessions());
+      return false;
+    });
+  }
+
+  /** Closes this server's sockets of those sessions among `ids` that no longer exist. */
+  async closeEnded(ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    const ended = await this.db.client.$queryRaw<{ id: string }[]>`
+      SELECT id::text FROM unnest(${ids}::uuid[]) AS connected (id)
+      WHERE NOT EXISTS (SELECT FROM sessions s WHERE s.id = connected.id)`;
+    for (const { id } of ended) this.events.disconnectHere(id);
   }
 
   /** Gives the token, which is kept only as a hash. */

@@ -8,6 +8,7 @@ import {
 import { ApiError } from '../common/api-error.js';
 import { RedisService } from '../redis/redis.service.js';
 import { SETTINGS, type Settings } from '../settings/settings.js';
+import { addressKey } from './address-key.js';
 
 /** Calls allowed in `duration` seconds. Mobile carriers put many people behind one address. */
 export const RATE_LIMITS = {
@@ -35,10 +36,10 @@ export class RateLimits {
     }
   }
 
-  /** Counts one call, or refuses it with 429. */
+  /** Counts one call, or refuses it with 429. `key` is an address or an account's id. */
   async spend(name: LimitName, key: string | undefined): Promise<void> {
     try {
-      await this.limiters.get(name)?.consume(key ?? 'unknown');
+      await this.limiters.get(name)?.consume(addressKey(key ?? 'unknown'));
     } catch (refusal) {
       if (!(refusal instanceof RateLimiterRes)) throw refusal;
       const retryAfter = Math.max(1, Math.ceil(refusal.msBeforeNext / 1000));

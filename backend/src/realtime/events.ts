@@ -9,7 +9,7 @@ export const rooms = {
   trip: (id: string): string => `trip:${id}`,
 };
 
-/** The only way to a socket. Each call takes the transaction, and acts after its commit. */
+/** The only way to a socket. A call that takes the transaction acts after its commit. */
 @Injectable()
 export class Events {
   private io: Server | undefined;
@@ -27,7 +27,21 @@ export class Events {
   }
 
   disconnectSession(work: Work, sessionId: string): void {
-    work.afterCommit(() => this.io?.in(rooms.session(sessionId)).disconnectSockets(true));
+    work.afterCommit(() => {
+      // The Redis adapter reaches even this server's own sockets only by way of Redis.
+      this.disconnectHere(sessionId);
+      this.io?.in(rooms.session(sessionId)).disconnectSockets(true);
+    });
+  }
+
+  disconnectHere(sessionId: string): void {
+    this.io?.local.in(rooms.session(sessionId)).disconnectSockets(true);
+  }
+
+  /** The sessions that have a socket on this server. */
+  connectedSessions(): string[] {
+    const sockets = [...(this.io?.sockets.sockets.values() ?? [])];
+    return sockets.map(({ data }) => (data as { sessionId: string }).sessionId);
   }
 
   private send(work: Work, room: string, event: ServerEvent): void {

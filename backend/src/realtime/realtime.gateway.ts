@@ -1,4 +1,5 @@
 import { Inject } from '@nestjs/common';
+import { HttpAdapterHost } from '@nestjs/core';
 import { type OnGatewayConnection, type OnGatewayInit, WebSocketGateway } from '@nestjs/websockets';
 import { watchMessage } from '@sekka/contract';
 import { createAdapter } from '@socket.io/redis-adapter';
@@ -7,6 +8,7 @@ import { bearerToken, type Caller } from '../auth/caller.js';
 import { Sessions } from '../auth/sessions.js';
 import { ApiError } from '../common/api-error.js';
 import { LOG, type Log } from '../common/log.js';
+import { forwardedAddress } from '../http/address.js';
 import { RateLimits } from '../limits/rate-limits.js';
 import { RedisService } from '../redis/redis.service.js';
 import { Events, rooms } from './events.js';
@@ -25,6 +27,7 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
     private readonly events: Events,
     private readonly limits: RateLimits,
     private readonly redis: RedisService,
+    private readonly http: HttpAdapterHost,
     @Inject(LOG) private readonly log: Log,
   ) {}
 
@@ -54,9 +57,14 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
       );
     });
     await socket.join([rooms.user(socket.data.userId), rooms.session(socket.data.sessionId)]);
+    // A sign-out between the handshake's check and joining the room has found nothing to close.
+    await this.sessions
+      .closeEnded([socket.data.sessionId])
+      .catch((err: unknown) => this.log.error({ err }, 'session check failed'));
   }
 
-  private async identify({ handshake }: MemberSocket): Promise<Caller> {
+  private async identify({ handshake, request }: MemberSocket): Promise<Caller> {
+    await this.limits.spend('address', forwardedAddress(this.http, request));
     // Browsers cannot put a header on a WebSocket, so they send `auth.token`.
     const token: unknown = bearerToken(handshake.headers) ?? handshake.auth.token;
     const caller = typeof token === 'string' ? await this.sessions.find(token) : null;

@@ -1,10 +1,10 @@
 import { pino } from 'pino';
-import { io } from 'socket.io-client';
 import supertest from 'supertest';
 import { Database } from '../../src/database/database.js';
 import { type RunningServer, startServer } from '../../src/server.js';
 import { loadSettings } from '../../src/settings/settings.js';
 import { Sweeper } from '../../src/sweep/sweeper.js';
+import { openSocket } from './socket.js';
 import { createStorage } from './storage.js';
 
 /** Noon in Cairo on a Monday, clear of any clock change. */
@@ -96,22 +96,8 @@ export class TestServer {
   }
 
   /** A connected socket that collects its events. */
-  async socket(person: { token: string }) {
-    const socket = io(this.url, {
-      transports: ['websocket'],
-      auth: { token: person.token },
-      reconnection: false,
-      forceNew: true,
-    });
-    const events = [];
-    socket.on('event', (event) => events.push(event));
-    await new Promise((resolve, reject) => {
-      socket.once('connect', () => resolve(null)).once('connect_error', reject);
-    });
-    const watch = (tripIds: string[]) => socket.emitWithAck('watch', { tripIds });
-    /** Every event sent so far: a round trip on the same connection comes after them. */
-    const received = () => socket.emitWithAck('watch', null).then(() => events);
-    return { socket, watch, received };
+  socket(person: { token: string }) {
+    return openSocket(this.url, person);
   }
 }
 

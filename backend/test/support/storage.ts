@@ -29,3 +29,14 @@ export async function createStorage(database = globalThis.DATABASE) {
     },
   };
 }
+
+/** Gives a way to make empty storage that is removed after the file's tests. */
+export function storageForFile() {
+  const made = [];
+  afterAll(() => Promise.all(made.map((storage) => storage.remove())));
+  return async (): Promise<Record<string, string>> => {
+    const storage = await createStorage();
+    made.push(storage);
+    return storage.env;
+  };
+}
