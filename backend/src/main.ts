@@ -14,12 +14,12 @@ function sampleAccounts({ SMS_GATEWAY_URL }: Settings): string {
 try {
   const settings = loadSettings(process.env);
   const server = await startServer(settings);
-  console.log(`Sekka is running at ${server.url}`);
   if (settings.DEMO) console.log(sampleAccounts(settings));
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.on(signal, () => (closing ??= server.close().then(() => process.exit(0))));
   }
+  console.log(`Sekka is running at ${server.url}`);
 } catch (error) {
   console.error(error instanceof StartupError ? error.message : error);
   process.exit(1);

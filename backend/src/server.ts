@@ -16,6 +16,9 @@ import { RegionService } from './region/region.service.js';
 import { loadSecret, Secret } from './settings/secret.js';
 import { SETTINGS, type Settings } from './settings/settings.js';
 
+/** How long a stalled client may hold up a shutdown. The app gives up on a call by then too. */
+const CLOSE_WAIT_MS = 15_000;
+
 export interface RunningServer {
   app: NestExpressApplication;
   url: string;
@@ -66,8 +69,13 @@ export async function startServer(
 
   let app: NestExpressApplication | undefined;
   const close = async (): Promise<void> => {
-    await app?.close();
-    await db.close();
+    const cutOff = setTimeout(() => app?.getHttpServer().closeAllConnections(), CLOSE_WAIT_MS);
+    try {
+      await app?.close();
+    } finally {
+      clearTimeout(cutOff);
+      await db.close();
+    }
   };
   try {
     app = await NestFactory.create<NestExpressApplication>(AppModule.with(basics, parts.modules), {

@@ -1,6 +1,6 @@
 import Postgrator from 'postgrator';
 import { packagePath } from '../common/paths.js';
-import { StartupError } from '../common/startup-error.js';
+import { messageOf, StartupError } from '../common/startup-error.js';
 import type { RunScript } from './connection.js';
 
 const MIGRATION_LOCK = 7_355_001;
@@ -23,6 +23,7 @@ export async function migrate(run: RunScript): Promise<void> {
     await run('COMMIT');
   } catch (error) {
     await run('ROLLBACK');
-    throw error;
+    if (error instanceof StartupError) throw error;
+    throw new StartupError(`The database cannot be migrated: ${messageOf(error)}.`);
   }
 }

@@ -23,7 +23,10 @@ const environment = z.object({
   APP_SECRET: z.string().min(16, 'must have at least 16 characters').optional(),
   DEMO: z.stringbool('must be 0 or 1').default(false),
   REGION_FILE: z.string().default(packagePath('regions/egypt.json')),
-  REVIEWER_PHONES: z.string().optional(),
+  REVIEWER_PHONES: z
+    .string()
+    .regex(/\p{Nd}/u, 'must list mobile numbers')
+    .optional(),
   SMS_GATEWAY_URL: url(/^https?$/, 'https://sms.example.com/send'),
   PUBLIC_URL: url(/^https?$/, 'https://sekka.example.com'),
   TRUST_PROXY: z.string().default('off'),
