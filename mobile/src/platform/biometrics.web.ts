@@ -1,0 +1,5 @@
+export async function canUseBiometrics(): Promise<boolean> {
+  return false;
+}
+
+export const passBiometrics = canUseBiometrics;
