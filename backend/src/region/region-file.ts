@@ -15,7 +15,12 @@ export function loadRegion(file: string): Region {
   const parsed = region.safeParse(content);
   if (!parsed.success) {
     const [issue] = parsed.error.issues;
-    const cause = describeProblem(issue?.message ?? 'invalid', 'en').toLowerCase();
+    const tag = issue?.message ?? 'invalid';
+    const notNumber =
+      tag === 'invalid' && issue?.code === 'invalid_type' && issue.expected === 'number';
+    const cause = notNumber
+      ? 'write a number, without quotes'
+      : describeProblem(tag, 'en').replace(/^./, (first) => first.toLowerCase());
     throw refuse(`at ${issue?.path.join('.') || 'the top level'}, ${cause}`);
   }
   const timeZone = canonicalZone(parsed.data.timeZone);
