@@ -1,7 +1,7 @@
 import { latinDigits } from '../core/index.js';
 
 // Accents, vowel signs and hamza (split off by NFKD), tatweel, and the apostrophes of Sa'id.
-const UNSPOKEN = /[\u0300-\u036f\u0610-\u061a\u0621\u0640\u064b-\u065f\u0670\u02b9-\u02bf'`‘’]/g;
+const UNSPOKEN = /\p{Mn}|[\u0621\u0640\u02b9-\u02bf'`‘’]/gu;
 const BETWEEN_WORDS = /[^\p{L}\p{N}]+/u;
 
 /** Each letter stands for the forms beside it, Persian and Urdu keyboards' included. */
