@@ -1,0 +1,93 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as LocalAuthentication from 'expo-local-authentication';
+import * as SecureStore from 'expo-secure-store';
+import { renderOnPhone } from '../../../test/render';
+import { setPin } from '../../api/account';
+import { call } from '../../api/client';
+import { ApiFailure } from '../../api/failure';
+import {
+  beginSession,
+  endSession,
+  restoreSession,
+  updateSession,
+  useSession,
+} from '../../storage/session';
+import { BiometricsScreen } from './BiometricsScreen';
+import { SetPinScreen } from './SetPinScreen';
+import { UnlockScreen } from './UnlockScreen';
+
+jest.mock('../../api/client');
+jest.mock('expo-local-authentication');
+
+const sensor = jest.mocked(LocalAuthentication);
+const stage = () => useSession.getState().stage;
+
+async function coldStart() {
+  useSession.setState(useSession.getInitialState());
+  await restoreSession();
+}
+
+beforeEach(async () => {
+  jest.mocked(call).mockResolvedValue({ name: '' });
+  sensor.hasHardwareAsync.mockResolvedValue(true);
+  sensor.authenticateAsync.mockReset();
+  await beginSession('secret-token');
+});
+
+test('the session is kept in secure storage alone, without the PIN, until it ends', async () => {
+  await setPin({ pin: '2749' });
+  const [key, value, options] = jest.mocked(SecureStore.setItemAsync).mock.lastCall;
+  expect(value).toContain('secret-token');
+  expect(value).not.toContain('"2749"');
+  expect(options).toEqual({ keychainAccessible: 'this device only' });
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  await AsyncStorage.multiSet([
+    ['sekka.language', 'ar'],
+    ['sekka.cache', '{}'],
+  ]);
+  await endSession();
+  expect(await SecureStore.getItemAsync(key)).toBeNull();
+  expect(await AsyncStorage.getAllKeys()).toEqual(['sekka.language']);
+});
+
+test.each([
+  [true, 'offerBiometrics'],
+  [false, 'open'],
+])('with a fingerprint or face enrolled: %s, a new PIN leads to %s', async (enrolled, next) => {
+  sensor.isEnrolledAsync.mockResolvedValue(enrolled);
+  renderOnPhone(<SetPinScreen />);
+  fireEvent.changeText(await screen.findByLabelText('Full name'), 'Salma');
+  fireEvent.changeText(screen.getByLabelText('New PIN'), '2749');
+  fireEvent.changeText(screen.getByLabelText('Repeat the PIN'), '2749');
+  fireEvent.press(screen.getByText('Continue'));
+  await waitFor(() => expect(stage()).toBe(next));
+});
+
+test('biometric unlock, once accepted, opens the next cold start', async () => {
+  await setPin({ pin: '2749' });
+  sensor.authenticateAsync.mockResolvedValue({ success: true });
+  const offer = renderOnPhone(<BiometricsScreen />);
+  fireEvent.press(screen.getByText('Turn on biometric unlock'));
+  await waitFor(() => expect(stage()).toBe('open'));
+  offer.unmount();
+  await coldStart();
+  expect(stage()).toBe('locked');
+  renderOnPhone(<UnlockScreen />);
+  await waitFor(() => expect(stage()).toBe('open'));
+});
+
+test('a failed biometric try leaves the PIN, which works with no server', async () => {
+  await setPin({ pin: '2749' });
+  await updateSession({ biometricsOn: true });
+  await coldStart();
+  sensor.authenticateAsync.mockResolvedValue({ success: false, error: 'user_cancel' });
+  jest.mocked(call).mockRejectedValue(new ApiFailure({ code: 'unreachable', message: '' }, 0));
+  renderOnPhone(<UnlockScreen />);
+  fireEvent.changeText(screen.getByLabelText('PIN'), '1111');
+  await screen.findByText(/4 tries left/);
+  expect(sensor.authenticateAsync).toHaveBeenCalledTimes(1);
+  expect(stage()).toBe('locked');
+  fireEvent.changeText(screen.getByLabelText('PIN'), '٢٧٤٩');
+  await waitFor(() => expect(stage()).toBe('open'));
+});
