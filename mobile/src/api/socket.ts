@@ -1,5 +1,5 @@
-import { meApi, type ServerEvent } from '@sekka/contract';
-import { onlineManager } from '@tanstack/react-query';
+import { meApi, searchApi, type ServerEvent } from '@sekka/contract';
+import { onlineManager, type Query } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 import { useSession } from '../storage/session';
 import { serverUrl } from './address';
@@ -23,6 +23,12 @@ export function onServerEvent(listener: (event: ServerEvent) => void): () => voi
   return () => void socket.off('event', listener);
 }
 
+/** Fetching open results again would move their cards; `useLiveTrips` mends them in place. */
+function isOpenList(query: Query): boolean {
+  const isSearch = query.queryKey[0] === searchApi.search.path;
+  return isSearch && query.isActive() && query.state.status === 'success';
+}
+
 /** Keeps the socket up, and the cache in step with it, until the returned function is called. */
 export function stayConnected(): () => void {
   let missedEvents = false;
@@ -30,7 +36,8 @@ export function stayConnected(): () => void {
 
   const onConnect = (): void => {
     recheckConnection();
-    if (missedEvents) void queryClient.invalidateQueries();
+    if (missedEvents)
+      void queryClient.invalidateQueries({ predicate: (query) => !isOpenList(query) });
   };
   const onLost = (): void => {
     missedEvents = true;
