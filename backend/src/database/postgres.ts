@@ -8,23 +8,30 @@ import type { Connection } from './connection.js';
 /** SQL that starts with this is prepared once on each connection, not planned on each call. */
 export const PREPARED = '/* prepared */';
 
-function statementName({ sql }: { sql: string }): string {
+export function statementName({ sql }: { sql: string }): string {
   return sql.startsWith(PREPARED) ? createHash('sha1').update(sql).digest('base64url') : '';
 }
 
-export function openPostgres(url: string, log: Log): Connection {
+function reportLoss(log: Log): (err: Error) => void {
+  return (err) => log.warn({ err }, 'database connection lost');
+}
+
+export function openPool(url: string, log: Log): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     // The adapter sends instants without a zone. Compiling costs more than any query here saves.
     options: '-c timezone=UTC -c jit=off',
   });
-  const report = (err: Error): void => log.warn({ err }, 'database connection lost');
-  pool.on('error', report);
+  return pool.on('error', reportLoss(log));
+}
+
+export function openPostgres(url: string, log: Log): Connection {
+  const pool = openPool(url, log);
   return {
     adapter: new PrismaPg(pool, {
       statementNameGenerator: statementName,
-      onConnectionError: report,
+      onConnectionError: reportLoss(log),
     }),
     withScripts: async (use) => {
       const client = await pool.connect().catch((error: unknown) => {

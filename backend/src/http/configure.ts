@@ -11,6 +11,7 @@ import { StartupError } from '../common/startup-error.js';
 import type { Settings } from '../settings/settings.js';
 import { limitBodyDepth } from './body-depth.js';
 import { ErrorFilter } from './error.filter.js';
+import { presetPrototypes } from './prototypes.js';
 import { requestLog } from './request-log.js';
 import { serveWebApp } from './web-app.js';
 
@@ -34,6 +35,7 @@ function serveOpenApi(app: NestExpressApplication): void {
 }
 
 export function configureHttp(app: NestExpressApplication, settings: Settings, log: Log): void {
+  presetPrototypes(app);
   trustProxies(app, settings.TRUST_PROXY);
   // Hashing each reply buys nothing: the app keeps its own cache.
   app.set('etag', false);

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { type Alternative, compareMoney, HOUR_MS, type NearbyAlternative } from '@sekka/contract';
-import { Database } from '../database/database.js';
 import { RegionService } from '../region/region.service.js';
 import { dayOfNumber } from '../region/zone.js';
 import type { Criteria } from './criteria.js';
@@ -19,6 +18,7 @@ import {
   type Variation,
 } from './legs.sql.js';
 import { MAX_NEARBY, movesSql, movesValues, movesWithTrips, Neighbours } from './neighbours.js';
+import { SearchReader } from './search-reader.js';
 import { recordOf, statement } from './statement.js';
 
 const LONGEST_DAY_MS = 26 * HOUR_MS;
@@ -83,7 +83,7 @@ export class AlternativesService {
   private readonly neighbours: Neighbours;
 
   constructor(
-    private readonly db: Database,
+    private readonly reader: SearchReader,
     regions: RegionService,
   ) {
     this.neighbours = new Neighbours(regions.region.cities);
@@ -92,7 +92,12 @@ export class AlternativesService {
   /** Single changes that give trips to a search that has none. */
   async forEmpty({ ends, shape, values }: Criteria): Promise<Alternative[]> {
     const moves = this.neighbours.moves(ends);
-    const row = await ALTERNATIVES[shape](this.db, { ...values, ...movesValues(ends, moves) });
+    const row = await ALTERNATIVES[shape](this.reader, {
+      ...values,
+      ...movesValues(ends, moves),
+      // The nearest dates may lie beyond a clock change.
+      steadyOffset: null,
+    });
     const drop = (drop: Filter | 'all'): Alternative[] =>
       ifAny({ kind: 'filter', drop }, row.without[drop]);
     const singleDrops = FILTERS.flatMap(drop);
@@ -110,7 +115,7 @@ export class AlternativesService {
   async nearby({ ends, shape, values }: Criteria): Promise<NearbyAlternative[]> {
     const moves = this.neighbours.moves(ends);
     if (moves.length === 0) return [];
-    const row = await NEARBY[shape](this.db, { ...values, ...movesValues(ends, moves) });
+    const row = await NEARBY[shape](this.reader, { ...values, ...movesValues(ends, moves) });
     const own = presentTally(row.own);
     const isBetter = ({ count, minPrice }: NearbyAlternative): boolean =>
       own.minPrice === null || count > own.count || compareMoney(minPrice, own.minPrice) < 0;

@@ -1,15 +1,14 @@
-import {
-  DAY_MS,
-  type filterQuery,
-  LIMITS,
-  MAX_PRICE,
-  MINUTE_MS,
-  VEHICLE_TYPES,
-} from '@sekka/contract';
+import { DAY_MS, type filterQuery, LIMITS, MAX_PRICE, MINUTE_MS } from '@sekka/contract';
 import type { z } from 'zod';
 import { ApiError } from '../common/api-error.js';
 import type { RegionService } from '../region/region.service.js';
-import { canonicalZone, clockSteps, dayNumber, startOfDay } from '../region/zone.js';
+import {
+  canonicalZone,
+  type ClockStep,
+  clockSteps,
+  dayNumber,
+  startOfDay,
+} from '../region/zone.js';
 import { amenityBit, toCents } from '../trips/search-rows.js';
 import type { Ends } from '../trips/trip.view.js';
 import { DAY_MINUTES, type Shape } from './legs.sql.js';
@@ -73,6 +72,10 @@ export function readCriteria(
   const zone = readZone(query, regions);
   const nowMs = now.getTime();
   const steps = clockSteps(zone, nowMs, nowMs + CLOCK_HORIZON_MS);
+  const since = days ? Math.max(nowMs, startOfDay(zone, days.first)) : nowMs;
+  const until = days ? startOfDay(zone, days.first + days.count) : Number.MAX_SAFE_INTEGER;
+  const stepAt = (ms: number): ClockStep | undefined => steps.findLast(({ from }) => from <= ms);
+  const step = stepAt(since);
   return {
     ends,
     shape: shapeOf(ends),
@@ -80,13 +83,14 @@ export function readCriteria(
       origin: ends.origin ?? null,
       dest: ends.dest ?? null,
       now: nowMs,
-      since: days ? Math.max(nowMs, startOfDay(zone, days.first)) : nowMs,
-      until: days ? startOfDay(zone, days.first + days.count) : Number.MAX_SAFE_INTEGER,
+      since,
+      until,
+      steadyOffset: step && step === stepAt(until - 1) ? step.offset * MINUTE_MS : null,
       stepStarts: listOf(steps.map(({ from }) => from)),
       stepOffsets: listOf(steps.map(({ offset }) => offset * MINUTE_MS)),
       seats: query.seats,
       private: query.private,
-      types: listOf(query.type ?? VEHICLE_TYPES),
+      types: query.type ? listOf(query.type) : null,
       amenities: (query.amenities ?? []).reduce((bits, each) => bits | amenityBit(each), 0),
       windowStart: query.departFrom ?? 0,
       windowMinutes: windowMinutes(query),

@@ -74,7 +74,7 @@ export function facetsSql(shape: Shape): string {
     SELECT total, cheapest, dearest, "shortestMs", "typeCounts", "typeCents", bands, amenities,
       instant, low, high, step, ${rowsOf(bars)} AS bars
     FROM (${sums}) sums,
-      LATERAL (SELECT ((high - low - 1) / ${MAX_BARS * 100} + 1) * 100 AS step) width`;
+      LATERAL (SELECT ((high - low - 1) / ${MAX_BARS * 100} + 1) * 100 AS step OFFSET 0) width`;
 }
 
 function presentPrices({ low, high, step, bars }: FacetRow): Facets['prices'] {

@@ -10,7 +10,7 @@ export type Shape = (typeof SHAPES)[number];
 export type Filter = Exclude<DroppableFilter, 'all'>;
 
 const FILTER_TESTS: Record<Filter, string> = {
-  type: '"vehicleType" = ANY($types::"VehicleType"[])',
+  type: '($types::"VehicleType"[] IS NULL OR "vehicleType" = ANY($types))',
   amenities: 'amenities & $amenities::smallint = $amenities::smallint',
   window: `($windowMinutes::int = ${DAY_MINUTES} OR
     (minute - $windowStart::int + ${DAY_MINUTES}) % ${DAY_MINUTES} < $windowMinutes::int)`,
@@ -31,9 +31,10 @@ export function bookableBy(seats: string): string {
   return `"departMs" > $now::bigint AND "seatsLeft" >= ${seats}`;
 }
 
-// The zone arrives as its steps, so the database needs no zone rules of its own.
-const LOCAL_MS = `("boardMs" +
-  ($stepOffsets::bigint[])[width_bucket("boardMs", $stepStarts::bigint[])])`;
+// The zone arrives as its steps, so the database needs no zone rules of its own. Most searches span
+// no clock change, and give the one offset that spares the look-up.
+const LOCAL_MS = `("boardMs" + coalesce($steadyOffset::bigint,
+  ($stepOffsets::bigint[])[width_bucket("boardMs", $stepStarts::bigint[])]))`;
 
 /** SQL to use in place of the search's own values. */
 export interface Variation {

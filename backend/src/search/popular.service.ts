@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { DAY_MS, type PopularRoute } from '@sekka/contract';
 import { Clock } from '../common/clock.js';
-import { Database } from '../database/database.js';
 import { RegionService } from '../region/region.service.js';
 import { readEnds } from './criteria.js';
 import { bookableBy, ifAny, rowsOf, type TallyRow } from './legs.sql.js';
+import { SearchReader } from './search-reader.js';
 import { type Statement, statement } from './statement.js';
 
 const WEEK_MS = 7 * DAY_MS;
@@ -46,7 +46,7 @@ const FROM_CITY = popular('"fromCity" = $origin::text');
 @Injectable()
 export class PopularService {
   constructor(
-    private readonly db: Database,
+    private readonly reader: SearchReader,
     private readonly regions: RegionService,
     private readonly clock: Clock,
   ) {}
@@ -54,7 +54,7 @@ export class PopularService {
   async routes(query: { origin?: string | undefined }): Promise<PopularRoute[]> {
     const { origin = null } = readEnds(query, this.regions);
     const values = { origin, now: this.clock.now().getTime() };
-    const { routes } = await (origin === null ? FROM_ANYWHERE : FROM_CITY)(this.db, values);
+    const { routes } = await (origin === null ? FROM_ANYWHERE : FROM_CITY)(this.reader, values);
     return routes.flatMap((route) => ifAny({ origin: route.origin, dest: route.dest }, route));
   }
 }

@@ -12,7 +12,6 @@ import {
 } from '@sekka/contract';
 import { found } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
-import { Database } from '../database/database.js';
 import { RegionService } from '../region/region.service.js';
 import { dayIn, dayNumber, dayOfNumber } from '../region/zone.js';
 import { presentCalls, presentCard, statusAt, type TripFacts } from '../trips/trip.view.js';
@@ -21,6 +20,7 @@ import { oneDay, readCriteria, readEnds, readZone } from './criteria.js';
 import { type FacetRow, facetsSql, presentFacets } from './facets.js';
 import { legs, passes, presentTally, rowsOf, SHAPES, TALLY, type TallyRow } from './legs.sql.js';
 import { nextCursor, type PageRow, pageSql, pageValues, tripSql } from './page.js';
+import { SearchReader } from './search-reader.js';
 import { recordOf, statement } from './statement.js';
 
 // One statement, so that the page and its facets describe the same moment.
@@ -45,7 +45,7 @@ const DETAIL = statement<{ trip: TripFacts | null; listed: boolean }>(`
 @Injectable()
 export class SearchService {
   constructor(
-    private readonly db: Database,
+    private readonly reader: SearchReader,
     private readonly regions: RegionService,
     private readonly clock: Clock,
     private readonly alternatives: AlternativesService,
@@ -54,7 +54,7 @@ export class SearchService {
   async search(query: SearchQuery): Promise<SearchResults> {
     const criteria = readCriteria(query, oneDay(query.date), this.regions, this.clock.now());
     const values = { ...criteria.values, ...pageValues(query) };
-    const row = await SEARCH[criteria.shape][query.sort](this.db, values);
+    const row = await SEARCH[criteria.shape][query.sort](this.reader, values);
     const ride = { ...criteria.ends, seats: query.seats, private: query.private };
     return {
       items: row.page
@@ -70,7 +70,7 @@ export class SearchService {
     const now = this.clock.now();
     const first = dayNumber(query.from ?? dayIn(readZone(query, this.regions), now));
     const { shape, values } = readCriteria(query, { first, count: query.days }, this.regions, now);
-    const { days } = await CALENDAR[shape](this.db, values);
+    const { days } = await CALENDAR[shape](this.reader, values);
     return Array.from({ length: query.days }, (_, index) => ({
       date: dayOfNumber(first + index),
       ...presentTally(days.find(({ day }) => day === first + index) ?? { count: 0, cents: null }),
@@ -84,7 +84,7 @@ export class SearchService {
 
   async trip(id: string, query: QueryOf<typeof searchApi.trip>): Promise<TripDetail> {
     const ride = { ...query, ...readEnds(query, this.regions) };
-    const row = await DETAIL(this.db, { id });
+    const row = await DETAIL(this.reader, { id });
     const trip = found(row.trip?.status === 'draft' ? null : row.trip);
     const card = presentCard(trip, ride, this.regions);
     const status = statusAt(trip, this.clock.now());

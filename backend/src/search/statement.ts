@@ -1,10 +1,10 @@
-import type { Database } from '../database/database.js';
-import { PREPARED } from '../database/postgres.js';
+import { PREPARED, statementName } from '../database/postgres.js';
+import type { SearchReader } from './search-reader.js';
 
 export type Values = Record<string, string | number | boolean | null>;
 
 /** A query whose one row comes back as one JSON value. */
-export type Statement<Row> = (db: Database, values: Values) => Promise<Row>;
+export type Statement<Row> = (reader: SearchReader, values: Values) => Promise<Row>;
 
 /**
  * Prepares SQL with `$name` parameters. The text never depends on a request, so each connection
@@ -14,10 +14,10 @@ export function statement<Row>(select: string): Statement<Row> {
   const names = [...new Set(select.match(/(?<=\$)[a-z]+/gi))];
   const numbered = select.replace(/(?<=\$)[a-z]+/gi, (name) => String(names.indexOf(name) + 1));
   const sql = `${PREPARED} SELECT to_json(reply)::text AS json FROM (${numbered}) reply`;
-  return async (db, values) => {
+  const query = { name: statementName({ sql }), text: sql };
+  return async (reader, values) => {
     const parameters = names.map((name) => values[name]);
-    const [{ json }] = await db.client.$queryRawUnsafe<[{ json: string }]>(sql, ...parameters);
-    return JSON.parse(json) as Row;
+    return JSON.parse(await reader.json(query, parameters)) as Row;
   };
 }
 

@@ -1,0 +1,20 @@
+/** The reply to a search call that must succeed. Lists go comma-separated. */
+export async function ask(server, path: string, query = {}) {
+  const given = Object.entries(query).filter(([, value]) => value !== undefined);
+  const search = new URLSearchParams(given.map(([name, value]) => [name, String(value)]));
+  return (await server.api().get(`/trips${path}?${search}`).expect(200)).body;
+}
+
+/** Every page of a search. `between` runs before each page after the first. */
+export async function allPages(server, query, between = async () => {}) {
+  const pages = [await ask(server, '', query)];
+  while (pages.at(-1).nextCursor !== null) {
+    await between();
+    pages.push(await ask(server, '', { ...query, cursor: pages.at(-1).nextCursor }));
+  }
+  return pages;
+}
+
+export function emptyMarket(server) {
+  return server.db.$executeRaw`TRUNCATE trips, trip_legs CASCADE`;
+}
