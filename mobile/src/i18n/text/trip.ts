@@ -43,7 +43,7 @@ export const useTripText = defineText(
     totalFor: { one: 'Total for 1 seat', other: 'Total for %{count} seats' },
     totalWhole: 'Total for the whole vehicle',
     wholeNoDearer: 'The whole vehicle costs no more than your seats.',
-    takeWhole: 'Take the whole vehicle',
+    bookAs: 'What to book',
     takeSeats: 'Book seats instead',
     wholeRouteFareHint:
       'The price is that of the whole trip, %{from} to %{to}, wherever you get on or off.',
@@ -132,7 +132,7 @@ export const useTripText = defineText(
     },
     totalWhole: 'الإجمالي للمركبة كاملة',
     wholeNoDearer: 'المركبة كاملة لا تكلفك أكثر من مقاعدك.',
-    takeWhole: 'اختر المركبة كاملة',
+    bookAs: 'نوع الحجز',
     takeSeats: 'احجز مقاعد فقط',
     wholeRouteFareHint: 'السعر هو سعر الرحلة كلها من %{from} إلى %{to}، أينما ركبت أو نزلت.',
     bookByHint: 'يُغلق الحجز عند تحرك المركبة من %{city}.',

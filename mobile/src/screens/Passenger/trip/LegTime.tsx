@@ -19,6 +19,10 @@ const ALIGNED = { start: 'flex-start', center: 'center', end: 'flex-end' } as co
 
 type Moment = Omit<TripCall, 'city'>;
 
+export function legEnd(leg: Leg, end: 'board' | 'alight'): Moment {
+  return { at: leg[`${end}At`], estimated: leg[`${end}Estimated`], offset: leg[`${end}Offset`] };
+}
+
 /** The region's clock at that moment, unless the device's shows the same. */
 export function regionTime({ at, offset }: Pick<Moment, 'at' | 'offset'>): string | null {
   if (offset === -new Date(at).getTimezoneOffset()) return null;
@@ -75,12 +79,9 @@ export function LegTime({
   end,
   ...look
 }: Look & { leg: Leg; end: 'board' | 'alight' }): ReactNode {
-  const call = {
-    at: leg[`${end}At`],
-    estimated: leg[`${end}Estimated`],
-    offset: leg[`${end}Offset`],
-  };
-  return <CallTime call={call} days={end === 'alight' ? daysLater(leg) : 0} {...look} />;
+  return (
+    <CallTime call={legEnd(leg, end)} days={end === 'alight' ? daysLater(leg) : 0} {...look} />
+  );
 }
 
 const styles = StyleSheet.create({ line: { gap: 2 }, whole: { flexShrink: 0 } });
