@@ -24,9 +24,11 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const { query, renderItem, empty, header, footer, skeleton } = props;
   const t = useCommonText();
   const [pulled, setPulled] = useState(false);
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  // What an earlier query left on show is no answer to this one.
+  const data = query.isPlaceholderData ? undefined : query.data;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
   const loadMore = (): void => {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isError)
+    if (data && query.hasNextPage && !query.isFetchingNextPage && !query.isError)
       void query.fetchNextPage();
   };
   const pull = (): void => {
@@ -46,19 +48,19 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <Stack style={styles.item}>
-          {query.data && !query.isFetchNextPageError && <Staleness query={query} />}
+          {data && !query.isFetchNextPageError && <Staleness query={query} />}
           {header}
         </Stack>
       }
       ListFooterComponent={
         <Stack style={styles.item}>
-          {!query.data && <Unloaded query={query} skeleton={skeleton} />}
-          {query.data && items.length === 0 && empty}
+          {!data && <Unloaded query={query} skeleton={skeleton} />}
+          {data && items.length === 0 && empty}
           {query.isFetchingNextPage && (
             <ActivityIndicator aria-label={t('loading')} color={colors.accent} />
           )}
           {query.isFetchNextPageError && <Staleness query={query} />}
-          {query.data && !query.hasNextPage && footer}
+          {data && !query.hasNextPage && footer}
         </Stack>
       }
     />

@@ -1,0 +1,61 @@
+import type { Sort } from '@sekka/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Stack';
+import { Tap } from '../../../components/Tap';
+import { useRegion } from '../../../hooks/useRegion';
+import { formatAmount } from '../../../i18n/format';
+import { useResultsText } from '../../../i18n/text/results';
+import { useTravelText } from '../../../i18n/text/travel';
+import type { SearchParams } from '../../../navigation/routes';
+import { layout, space, TOUCH } from '../../../theme';
+import type { Totals } from './useResults';
+
+interface SummaryProps {
+  search: SearchParams;
+  totals: Totals;
+  onSort: () => void;
+}
+
+export function Summary({ search, totals, onSort }: SummaryProps): ReactNode {
+  const t = useResultsText();
+  const travel = useTravelText();
+  const { money } = useRegion();
+  const { minPrice, maxPrice } = totals.extremes;
+  const trips = travel('trips', { count: totals.total });
+  const order = t(`sort_${(search.sort ?? 'departure') as Sort}`);
+  const range = (low: string, high: string): string =>
+    low === high
+      ? money(low)
+      : t('priceRange', {
+          low: formatAmount(low),
+          high: formatAmount(high),
+          lowMoney: money(low),
+          highMoney: money(high),
+        });
+  return (
+    <Row style={styles.row}>
+      <AppText variant="small" color="muted" aria-live="polite" style={layout.grow}>
+        {minPrice && maxPrice
+          ? t(search.private ? 'summaryWhole' : 'summarySeat', {
+              trips,
+              prices: range(minPrice, maxPrice),
+            })
+          : trips}
+      </AppText>
+      <Tap aria-label={t('sortedBy', { order })} onPress={onSort} style={styles.sort}>
+        <Icon name="swap-vertical" size={16} color="accent" />
+        <AppText variant="smallStrong" color="accent">
+          {order}
+        </AppText>
+      </Tap>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginBottom: -space.sm },
+  sort: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: TOUCH },
+});

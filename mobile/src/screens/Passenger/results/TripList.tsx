@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useMemo } from 'react';
+import { Button } from '../../../components/Button';
+import { AppText } from '../../../components/AppText';
+import { PagedList } from '../../../components/PagedList';
+import { Stack } from '../../../components/Stack';
+import { useResultsText } from '../../../i18n/text/results';
+import type { Navigation } from '../../../navigation/routes';
+import { partyOf } from '../trip/legFacts';
+import { AlternativeRow } from './AlternativeRow';
+import { NoTrips } from './NoTrips';
+import { useNearby } from './useNearby';
+import { CardSkeleton } from './card/CardSkeleton';
+import { ResultCard } from './card/ResultCard';
+import { ActiveFilters } from './filters/ActiveFilters';
+import type { SearchProps } from './searchParams';
+import { Summary } from './Summary';
+import type { Results } from './useResults';
+
+interface TripListProps extends SearchProps {
+  results: Results;
+  now: Date;
+  onSort: () => void;
+}
+
+// Far enough down that its late arrival moves nothing that is being read.
+const NEARBY_AFTER_CARDS = 3;
+
+export function TripList({ search, onChange, results, now, onSort }: TripListProps): ReactNode {
+  const t = useResultsText();
+  const navigation = useNavigation<Navigation>();
+  const { query, first, totals } = results;
+  const party = useMemo(() => partyOf(search), [search]);
+  const found = first?.items.length ?? 0;
+  const nearbyIndex = Math.min(found, NEARBY_AFTER_CARDS) - 1;
+  const nearby = useNearby(search, found > 0);
+  return (
+    <PagedList
+      key={JSON.stringify(search)}
+      query={query}
+      header={
+        <Stack gap="none">
+          <ActiveFilters search={search} onChange={onChange} />
+          {found > 0 && totals && <Summary search={search} totals={totals} onSort={onSort} />}
+        </Stack>
+      }
+      renderItem={(trip, index) => (
+        <Stack>
+          <ResultCard
+            trip={trip}
+            party={party}
+            extremes={totals?.extremes}
+            showDate={!search.date}
+            now={now}
+          />
+          {index === nearbyIndex &&
+            nearby.map((city) => (
+              <AlternativeRow key={city.end + city.city} alternative={city} onChange={onChange} />
+            ))}
+        </Stack>
+      )}
+      skeleton={<CardSkeleton />}
+      empty={
+        <NoTrips
+          search={search}
+          onChange={onChange}
+          alternatives={first?.alternatives ?? []}
+          now={now}
+        />
+      }
+      footer={
+        <Stack gap="sm">
+          <AppText variant="small" color="muted" align="center">
+            {t(found > 0 ? 'nothingSuits' : 'letDriversOffer')}
+          </AppText>
+          <Button
+            kind={found > 0 ? 'secondary' : 'primary'}
+            label={t('postRequest')}
+            onPress={() => navigation.navigate('PostRequest', search)}
+          />
+        </Stack>
+      }
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { AppText } from '../../../../components/AppText';
+import { Row, Stack } from '../../../../components/Stack';
+import { useFiltersText } from '../../../../i18n/text/filters';
+import { Slider } from '../../../../platform/Slider';
+import { type ChangeSearch, clockText, DAY_MINUTES, windowParams } from '../searchParams';
+
+const STEP = 30;
+
+interface TimeSliderProps {
+  label: string;
+  minutes: number;
+  earliest: number;
+  onChange: (minutes: number) => void;
+}
+
+function TimeSlider({ label, minutes, earliest, onChange }: TimeSliderProps): ReactNode {
+  return (
+    <Stack gap="none">
+      <Row aria-hidden justify="space-between">
+        <AppText variant="small" color="muted">
+          {label}
+        </AppText>
+        <AppText variant="strong">{clockText(minutes)}</AppText>
+      </Row>
+      <Slider
+        label={label}
+        value={Math.round(minutes / STEP)}
+        valueText={clockText(minutes)}
+        min={earliest / STEP}
+        max={(earliest + DAY_MINUTES) / STEP - 1}
+        onChange={(step) => onChange(step * STEP)}
+      />
+    </Stack>
+  );
+}
+
+/** Both ends are minutes after midnight. An end that meets the other pushes it along. */
+export function WindowSliders({
+  from,
+  to,
+  onChange,
+}: {
+  from: number;
+  to: number;
+  onChange: ChangeSearch;
+}): ReactNode {
+  const t = useFiltersText();
+  return (
+    <>
+      <TimeSlider
+        label={t('earliest')}
+        minutes={from}
+        earliest={0}
+        onChange={(start) => onChange(windowParams(start, Math.max(to, start + STEP)))}
+      />
+      <TimeSlider
+        label={t('latest')}
+        minutes={to}
+        earliest={STEP}
+        onChange={(end) => onChange(windowParams(Math.min(from, end - STEP), end))}
+      />
+    </>
+  );
+}
