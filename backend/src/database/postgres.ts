@@ -20,6 +20,8 @@ export function openPool(url: string, log: Log): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
+    // A connection's prepared plans go with it, so it outlasts a lull.
+    idleTimeoutMillis: 300_000,
     // The adapter sends instants without a zone. Compiling costs more than any query here saves.
     options: '-c timezone=UTC -c jit=off',
   });
