@@ -12,7 +12,10 @@ const node = {
   testEnvironment: 'node',
   extensionsToTreatAsEsm: ['.ts'],
   // Source names its imports as built; libphonenumber-js has real files ending in .json.js.
-  moduleNameMapper: { '^(\\.{1,2}/.*)(?<!\\.json)\\.js$': '$1' },
+  moduleNameMapper: {
+    '^#server/(.*)\\.js$': '<rootDir>/backend/src/$1',
+    '^(\\.{1,2}/.*)(?<!\\.json)\\.js$': '$1',
+  },
   modulePathIgnorePatterns: ['<rootDir>/mobile/', '<rootDir>/.cache/'],
   transform: { '\\.ts$': ['ts-jest', { useESM: true, tsconfig: compilerOptions }] },
 };

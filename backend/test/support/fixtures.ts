@@ -1,3 +1,4 @@
+// The browser tests use these too, so `#server` is the source under Jest and the build elsewhere.
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@sekka/contract';
 import { Sessions } from '../../src/auth/sessions.js';

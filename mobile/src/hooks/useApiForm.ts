@@ -105,7 +105,7 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodType,
     value: values[name],
     error: errorAt(name),
     onChange: (value) => {
-      form.setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, {
+      form.setValue(name as string as Path<Values>, value as PathValue<Values, Path<Values>>, {
         shouldDirty: true,
       });
       if (isSubmitted) void form.trigger();
