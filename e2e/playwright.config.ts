@@ -5,6 +5,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,
+  build: { external: ['**/dist/**'] },
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },

@@ -1,8 +1,8 @@
 // The browser tests use these too, so `#server` is the source under Jest and the build elsewhere.
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@sekka/contract';
-import { Sessions } from '../../src/auth/sessions.js';
-import { TripWriter } from '../../src/trips/trip-writer.js';
+import { Sessions } from '#server/auth/sessions.js';
+import { TripWriter } from '#server/trips/trip-writer.js';
 import type { TestServer } from './server.js';
 
 let serial = 0;
