@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useRegion } from '../../hooks/useRegion';
 import { useCityText } from '../../i18n/text/city';
-import { useCommonText } from '../../i18n/text/common';
 import { PickerField } from '../Field';
 import { type CityChoice, CitySheet } from './CitySheet';
 
@@ -10,13 +9,15 @@ interface CityFieldProps extends CityChoice {
   label: string;
   /** Heads the sheet, where the label alone says too little. */
   title?: string;
+  /** "Choose a city" unless given. */
+  placeholder?: string;
   error?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function CityField({ label, title, error, style, ...choice }: CityFieldProps): ReactNode {
+export function CityField(props: CityFieldProps): ReactNode {
+  const { label, title, placeholder, error, style, ...choice } = props;
   const t = useCityText();
-  const common = useCommonText();
   const { cityName } = useRegion();
   const [open, setOpen] = useState(false);
   return (
@@ -24,7 +25,7 @@ export function CityField({ label, title, error, style, ...choice }: CityFieldPr
       <PickerField
         label={label}
         value={choice.value ? cityName(choice.value) : undefined}
-        placeholder={choice.onAnywhere ? common('anywhere') : t('choose')}
+        placeholder={placeholder ?? t('choose')}
         error={error}
         style={style}
         onPress={() => setOpen(true)}

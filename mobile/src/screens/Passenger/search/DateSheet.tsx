@@ -17,7 +17,7 @@ import { useMonthPrices } from './useMonthPrices';
 import { useDateName, useToday } from './useToday';
 
 // What a month of six weeks needs, with all that stands around it.
-const FULL_HEIGHT = 660;
+const FULL_HEIGHT = 630;
 
 interface MonthViewProps {
   search: SearchParams;
@@ -73,7 +73,9 @@ function MonthView({ search, onPick }: MonthViewProps): ReactNode {
   const format = useFormat();
   const today = useToday();
   const lastDay = lastTravelDay(today);
-  const [month, setMonth] = useState(monthOf(usableDate(search.date, today) ?? today));
+  const [turnedTo, setMonth] = useState(monthOf(usableDate(search.date, today) ?? today));
+  // The month may end while the sheet is open.
+  const month = turnedTo < monthOf(today) ? monthOf(today) : turnedTo;
   const openDays = weeksOf(month)
     .flat()
     .filter((day) => monthOf(day) === month && day >= today && day <= lastDay);

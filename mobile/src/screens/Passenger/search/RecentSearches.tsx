@@ -42,6 +42,7 @@ export function RecentSearches({ onPick }: RecentProps): ReactNode {
           kind="quiet"
           small
           onPress={forgetSearches}
+          style={styles.clear}
         />
       </Row>
       <ScrollView
@@ -97,6 +98,7 @@ function RecentCard({ search, onPick }: RecentProps & { search: SearchParams }):
 
 const styles = StyleSheet.create({
   section: { marginTop: -space.sm },
+  clear: { marginEnd: -space.md },
   strip: { marginHorizontal: -space.gutter },
   cards: { gap: space.sm, paddingHorizontal: space.gutter },
   card: { ...surfaces.card, borderRadius: radii.field },

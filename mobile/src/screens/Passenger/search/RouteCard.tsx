@@ -9,6 +9,7 @@ import { Card, Row, Stack } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
 import { useRegion } from '../../../hooks/useRegion';
 import { useLanguage } from '../../../i18n/language';
+import { useCommonText } from '../../../i18n/text/common';
 import { useSearchText } from '../../../i18n/text/search';
 import { useTravelText } from '../../../i18n/text/travel';
 import type { SearchParams } from '../../../navigation/routes';
@@ -25,6 +26,7 @@ interface RouteCardProps {
 
 export function RouteCard({ value, onChange, onSubmit }: RouteCardProps): ReactNode {
   const t = useSearchText();
+  const common = useCommonText();
   const travel = useTravelText();
   const language = useLanguage();
   const dateName = useDateName();
@@ -39,6 +41,7 @@ export function RouteCard({ value, onChange, onSubmit }: RouteCardProps): ReactN
       label={travel(end === 'origin' ? 'from' : 'to')}
       title={t(end === 'origin' ? 'leavingFrom' : 'goingTo')}
       value={search[end]}
+      placeholder={hasCity ? common('anywhere') : undefined}
       onChange={(id) => onChange(withCity(search, end, id))}
       onAnywhere={() => onChange({ ...search, [end]: undefined })}
     />
@@ -110,7 +113,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  date: { flexGrow: 4, flexBasis: 120 },
+  // As wide as its words, so a long date or large text sends the seats to a line of their own.
+  date: { flexGrow: 4, flexShrink: 1 },
   seats: { flexGrow: 1, flexBasis: 122 },
   submit: { marginTop: space.xs },
 });

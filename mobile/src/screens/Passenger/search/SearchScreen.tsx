@@ -30,8 +30,8 @@ export function SearchScreen(): ReactNode {
       <RecentSearches onPick={show} />
       <PopularRoutes
         origin={form.origin}
-        // Its count and price are the week's, which the form's one day might not have.
-        onPick={({ origin, dest }) => show({ ...form, origin, dest, date: undefined })}
+        // It promises the week's seats, so the form's day and booking type do not go with it.
+        onPick={({ origin, dest }) => show({ origin, dest, seats: form.seats })}
       />
     </HomeFrame>
   );
