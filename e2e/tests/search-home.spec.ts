@@ -1,8 +1,9 @@
-import { clippedText, dayFromToday, homeOf } from '../support/home.js';
+import { homeOf } from '../support/home.js';
 import { addPerson, addTrip, newPhone } from '../support/records.js';
+import { dayFromNow, enlargeText, expectNothingClipped } from '../support/results.js';
 import { expect, test } from '../support/test.js';
 
-const noonIn = (days) => `${dayFromToday(days)}T10:00:00Z`;
+const noonIn = (days) => `${dayFromNow(days)}T10:00:00Z`;
 const query = (app) => Object.fromEntries(new URL(app.page.url()).searchParams);
 const back = (app) => app.button('Back', 'رجوع').click();
 const nextMonth = (app) => app.button('Next month', 'الشهر التالي');
@@ -68,7 +69,7 @@ test('the pickers work offline, in either language', async ({ app, server }) => 
 
   await home.date.click();
   await expect(app.text('Prices need a connection', 'الأسعار تحتاج إلى اتصال')).toBeVisible();
-  await home.pickInSheet(home.day(dayFromToday(0)));
+  await home.pickInSheet(home.day(dayFromNow(0)));
   await expect(home.date).toContainText(app.say('Today', 'اليوم'));
 });
 
@@ -77,7 +78,7 @@ test('the month view prices each day for the party, and outlives a failure', asy
   server,
 }) => {
   const home = homeOf(app);
-  const month = dayFromToday(32 - Number(dayFromToday(0).slice(-2))).slice(0, 7);
+  const month = dayFromNow(32 - Number(dayFromNow(0).slice(-2))).slice(0, 7);
   const on = (day) => `${month}-${day}T10:00:00Z`;
   await addTrip(server, { departAt: on(10), seatPrice: '180.00', wholePrice: '2100.00' });
   await addTrip(server, { departAt: on(10), seatPrice: '240.00' });
@@ -189,10 +190,39 @@ test('Home offers popular routes, and remembers searches across a restart', asyn
   await expect(app.role('group', 'Recent searches', 'بحثت عنها مؤخرًا')).toBeHidden();
 });
 
+test('the form edits a search in place, and keeps its filters', async ({ app, server }) => {
+  const sheets = app.page.getByRole('dialog');
+  const inSheet = (en, ar) => sheets.getByRole('button', { name: app.say(en, ar) });
+  await app.open(await addPerson(server), '/search?origin=Cairo&dest=suez&type=bus&sort=price');
+  await app.button(/Edit search/, /تعديل البحث/).click();
+  await inSheet(/^To: Suez/, /^إلى: السويس/).click();
+  await homeOf(app).cityBox.fill('Tanta');
+  await homeOf(app).cityBox.press('Enter');
+  await expect(sheets).toHaveCount(1);
+  await inSheet(/^Date: /, /^التاريخ: /).click();
+  await inSheet(/^Tomorrow$/, /^غدًا$/).click();
+  await expect(sheets).toHaveCount(1);
+  await app.check('edit-search');
+  await inSheet('Show trips', 'اعرض الرحلات').click();
+  await expect
+    .poll(() => query(app))
+    .toEqual({ origin: 'cairo', dest: 'tanta', date: dayFromNow(1), type: 'bus', sort: 'price' });
+
+  await back(app);
+  await expect(homeOf(app).to).toContainText(app.say('Tanta', 'طنطا'));
+  await homeOf(app).submit.click();
+  await expect
+    .poll(() => query(app))
+    .toEqual({ origin: 'cairo', dest: 'tanta', date: dayFromNow(1) });
+});
+
 test.describe('on the sample marketplace', () => {
   test.use({ market: 'sample' });
 
-  test('Home and its pickers fit a phone, down to 320 px', async ({ app, server }) => {
+  test('Home and its pickers fit a phone, down to 320 px with large text', async ({
+    app,
+    server,
+  }) => {
     const home = homeOf(app);
     await app.open(await addPerson(server));
     await app
@@ -202,6 +232,8 @@ test.describe('on the sample marketplace', () => {
     await back(app);
     await home.pickCity(home.from, 'Cairo');
     await home.pickCity(home.to, 'Sharm');
+    await home.date.click();
+    await home.pickInSheet(app.button('Tomorrow', 'غدًا'));
     await home.date.click();
     await expect(home.sheet).toContainText(app.say('Lowest price a seat', 'أقل سعر للمقعد'));
     await app.check('date-picker');
@@ -213,12 +245,21 @@ test.describe('on the sample marketplace', () => {
     await app.page.setViewportSize({ width: 320, height: 568 });
     await home.date.click();
     await app.check('date-picker-320');
-    expect(await clippedText(app.page)).toEqual([]);
+    await expectNothingClipped(app.page);
     await nextMonth(app).click();
     await home.pickInSheet(home.day('24'));
+    await home.pickCity(home.from, 'El Mahalla');
     await app.check('home-320');
+    await home.pickCity(home.from, 'Cairo');
+    await enlargeText(app.page);
+    await app.check('home-large');
     await home.from.click();
-    await app.check('city-picker-320');
-    expect(await clippedText(app.page)).toEqual([]);
+    await app.check('city-picker-large');
+    await expectNothingClipped(app.page);
+    await home.pickInSheet(app.button('Close', 'إغلاق').and(home.sheet.getByRole('button')));
+    await home.date.click();
+    await app.button('Previous month', 'الشهر السابق').click();
+    await app.check('date-picker-large');
+    await expectNothingClipped(app.page);
   });
 });

@@ -1,6 +1,6 @@
 import type { CalendarDay } from '@sekka/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Row, Stack } from '../../../components/Stack';
 import { Tap } from '../../../components/Tap';
@@ -12,6 +12,8 @@ import { useTravelText } from '../../../i18n/text/travel';
 import { colors, layout, radii, space, surfaces } from '../../../theme';
 import { monthOf, weeksOf } from './days';
 import type { MonthPrices } from './useMonthPrices';
+
+const ROOM_FOR_WEEKDAY_NAMES = 340;
 
 // Seven columns cannot wrap, so large text grows only so far, and then shrinks to fit.
 const IN_A_COLUMN = {
@@ -32,7 +34,9 @@ interface MonthGridProps {
 
 export function MonthGrid({ month, openDays, chosen, prices, onPick }: MonthGridProps): ReactNode {
   const format = useFormat();
-  const weekdayPattern = useIsRtl() ? 'EEEEEE' : 'EEE';
+  const { width, fontScale } = useWindowDimensions();
+  const shortName = useIsRtl() ? 'EEEEEE' : 'EEE';
+  const weekdayPattern = width / fontScale < ROOM_FOR_WEEKDAY_NAMES ? 'EEEEE' : shortName;
   const weeks = weeksOf(month);
   return (
     <Stack gap="none" style={styles.grid}>
