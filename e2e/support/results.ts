@@ -58,7 +58,7 @@ export function enlargeText(page) {
   return page.evaluate(() => {
     const done = new WeakSet();
     const enlarge = () => {
-      for (const text of document.querySelectorAll('div[dir]')) {
+      for (const text of document.querySelectorAll('body [dir]')) {
         const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);
         if (done.has(text) || !fontFamily.startsWith('Cairo')) continue;
         done.add(text);
@@ -84,8 +84,11 @@ export async function expectNothingClipped(page) {
         range.setEnd(node, word.index + word[0].length);
         return new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size > 1;
       });
-    return [...document.querySelectorAll('div[dir]')]
-      .filter((text) => text.firstChild instanceof Text && text.checkVisibility())
+    return [...document.querySelectorAll('body [dir]')]
+      .filter(
+        (text) =>
+          text.firstChild instanceof Text && text.checkVisibility({ visibilityProperty: true }),
+      )
       .filter((text) => {
         const { left, right } = text.getBoundingClientRect();
         const frame = text
@@ -101,4 +104,26 @@ export async function expectNothingClipped(page) {
       .map((text) => text.textContent);
   });
   expect.soft(clipped).toEqual([]);
+}
+
+export const searchLink = (date, rest = '') =>
+  `/search?origin=cairo&dest=alexandria&date=${date}${rest}`;
+export const linkParams = (page) => Object.fromEntries(new URL(page.url()).searchParams);
+export const money = (app, amount) => app.say(`EGP\u00a0${amount}`, `${amount}\u00a0ج.م`);
+
+/** A control whose name starts with these words. */
+export const named = (app, role, en, ar) =>
+  app.page.getByRole(role, { name: new RegExp(`^${app.say(en, ar)}`) }).last();
+
+/** The tile of a day in the date strip. */
+export function dayTile(app, day) {
+  const part = (options) =>
+    new Date(day).toLocaleDateString(app.say('en-US', 'ar-u-nu-latn'), {
+      timeZone: 'UTC',
+      ...options,
+    });
+  const name = ` ${part({ day: 'numeric' })} ${part({ month: app.say('short', 'long') })}`;
+  return app
+    .role('radiogroup', 'Day of travel', 'يوم السفر')
+    .getByRole('radio', { name: new RegExp(name) });
 }

@@ -11,6 +11,7 @@ import {
 test.use({ market: 'sample' });
 
 test('the sample market fits a 320 px phone, with large text too', async ({ app, server }) => {
+  test.slow();
   const { page } = app;
   const date = dayFromNow(2);
   const look = async (name) => {

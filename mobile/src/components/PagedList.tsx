@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { PagedResult } from '../api/queries';
 import { useCommonText } from '../i18n/text/common';
+import { KeepsLayout } from '../platform/KeepsLayout';
 import { colors, space } from '../theme';
 import { Staleness, Unloaded } from './QueryView';
 import { Stack } from './Stack';
@@ -50,6 +51,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
         <Stack style={styles.item}>
           {data && !query.isFetchNextPageError && <Staleness query={query} />}
           {header}
+          <KeepsLayout />
         </Stack>
       }
       ListFooterComponent={

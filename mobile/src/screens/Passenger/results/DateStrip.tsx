@@ -8,7 +8,7 @@ import { radii, space } from '../../../theme';
 import { useMonthPrices } from '../search/useMonthPrices';
 import { AnyDayTile, DayTile } from './DayTile';
 import type { SearchProps } from './searchParams';
-import { stripDays } from './stripDays';
+import { cheapestDays, stripDays } from './stripDays';
 
 interface DateStripProps extends SearchProps {
   today: string;
@@ -19,7 +19,8 @@ export function DateStrip({ search, onChange, today, onMonth }: DateStripProps):
   const t = useResultsText();
   const chosen = search.date;
   const days = useMemo(() => stripDays(today, chosen), [today, chosen]);
-  const { byDay, cheapest } = useMonthPrices(search, days);
+  const { byDay } = useMonthPrices(search, days);
+  const cheapest = cheapestDays([...byDay.values()], chosen);
 
   const strip = useRef<ScrollView>(null);
   const chosenTile = useRef<View>(null);
@@ -47,7 +48,7 @@ export function DateStrip({ search, onChange, today, onMonth }: DateStripProps):
               day={day}
               today={today}
               price={byDay.get(day)?.minPrice}
-              cheapest={cheapest !== undefined && byDay.get(day)?.minPrice === cheapest}
+              cheapest={cheapest.includes(day)}
               selected={day === chosen}
               onPick={onChange}
             />

@@ -7,6 +7,7 @@ import { Tap, type TapProps } from '../../../components/Tap';
 import { useRegion } from '../../../hooks/useRegion';
 import { formatAmount, useFormat } from '../../../i18n/format';
 import { useResultsText } from '../../../i18n/text/results';
+import { useSearchText } from '../../../i18n/text/search';
 import { useTravelText } from '../../../i18n/text/travel';
 import { layout, space, surfaces } from '../../../theme';
 import type { ChangeSearch } from './searchParams';
@@ -51,6 +52,7 @@ export const DayTile = memo(function DayTile(props: DayTileProps): ReactNode {
   const { day, today, price, cheapest, onPick, ...tile } = props;
   const t = useResultsText();
   const travel = useTravelText();
+  const searchText = useSearchText();
   const format = useFormat();
   const { money } = useRegion();
   const name = [
@@ -63,7 +65,7 @@ export const DayTile = memo(function DayTile(props: DayTileProps): ReactNode {
   return (
     <Tile {...tile} aria-label={format.list(name)} onPress={() => onPick({ date: day })}>
       <AppText variant="small" color={tile.selected ? 'text' : 'muted'}>
-        {day === today ? t('today') : `${format.weekday(day)} ${format.pattern(day, 'd')}`}
+        {day === today ? searchText('today') : `${format.weekday(day)} ${format.pattern(day, 'd')}`}
       </AppText>
       <Row gap="none">
         {cheapest && <Icon name="caret-down" size={12} color="good" />}
@@ -80,7 +82,7 @@ const styles = StyleSheet.create({
     ...surfaces.field,
     ...layout.centred,
     flexGrow: 1,
-    minWidth: 68,
+    minWidth: 62,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
   },

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { RouteTitle } from '../../../components/RouteTitle';
@@ -8,7 +9,11 @@ import { useFormat } from '../../../i18n/format';
 import { useResultsText } from '../../../i18n/text/results';
 import { useTravelText } from '../../../i18n/text/travel';
 import type { SearchParams } from '../../../navigation/routes';
+import { TOUCH } from '../../../theme';
 import { partyOf } from '../trip/legFacts';
+
+// Below this width a heading would wrap, and take the room of the list.
+const NARROW = 360;
 
 export function SearchHeading({
   search,
@@ -20,6 +25,7 @@ export function SearchHeading({
   const t = useResultsText();
   const travel = useTravelText();
   const format = useFormat();
+  const { width, fontScale } = useWindowDimensions();
   const party = partyOf(search);
   const facts = [
     search.date ? format.day(search.date) : travel('anyDate'),
@@ -27,8 +33,12 @@ export function SearchHeading({
     party.private && travel('wholeVehicle'),
   ];
   return (
-    <Tap onPress={onPress}>
-      <RouteTitle from={search.origin} to={search.dest} />
+    <Tap onPress={onPress} style={{ minHeight: TOUCH }}>
+      <RouteTitle
+        from={search.origin}
+        to={search.dest}
+        variant={width / fontScale < NARROW ? 'strong' : 'heading'}
+      />
       <Row gap="xs">
         <AppText variant="small" color="muted">
           {facts.filter(Boolean).join(' · ')}

@@ -29,8 +29,8 @@ export function SearchResultsView({ search, onChange }: SearchProps): ReactNode 
   const common = useCommonText();
   const share = useShareLink();
   const now = useMinute();
-  const today = dayOf(now);
-  const results = useResults(search, today);
+
+  const results = useResults(search, now);
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const close = useCallback(() => setSheet(null), []);
   const searching = { search, onChange };
@@ -51,18 +51,18 @@ export function SearchResultsView({ search, onChange }: SearchProps): ReactNode 
         />
       }
     >
-      <DateStrip {...searching} today={today} onMonth={() => setSheet('month')} />
+      <DateStrip {...searching} today={dayOf(now)} onMonth={() => setSheet('month')} />
       <QuickFilters
         {...searching}
         facets={results.totals?.facets}
         onOpen={() => setSheet('filters')}
       />
       <TripList {...searching} results={results} now={now} onSort={() => setSheet('sort')} />
-      <View style={{ paddingHorizontal: space.gutter }}>
+      <View style={{ paddingHorizontal: space.gutter, marginBottom: space.sm }}>
         <CompareBar party={partyOf(search)} />
       </View>
 
-      <Sheet open={sheet === 'edit'} onClose={close} title={t('editSearch')} height="80%">
+      <Sheet open={sheet === 'edit'} onClose={close} title={t('editSearch')} height="72%">
         <SearchForm
           initial={search}
           onSubmit={(edited) => changeAndClose({ ...without(Object.keys(search)), ...edited })}

@@ -1,4 +1,4 @@
-import type { Sort } from '@sekka/contract';
+import type { Extremes, Sort } from '@sekka/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -11,20 +11,20 @@ import { useResultsText } from '../../../i18n/text/results';
 import { useTravelText } from '../../../i18n/text/travel';
 import type { SearchParams } from '../../../navigation/routes';
 import { layout, space, TOUCH } from '../../../theme';
-import type { Totals } from './useResults';
 
 interface SummaryProps {
   search: SearchParams;
-  totals: Totals;
+  count: number;
+  extremes: Extremes;
   onSort: () => void;
 }
 
-export function Summary({ search, totals, onSort }: SummaryProps): ReactNode {
+export function Summary({ search, count, extremes, onSort }: SummaryProps): ReactNode {
   const t = useResultsText();
   const travel = useTravelText();
   const { money } = useRegion();
-  const { minPrice, maxPrice } = totals.extremes;
-  const trips = travel('trips', { count: totals.total });
+  const { minPrice, maxPrice } = extremes;
+  const trips = travel('trips', { count });
   const order = t(`sort_${(search.sort ?? 'departure') as Sort}`);
   const range = (low: string, high: string): string =>
     low === high

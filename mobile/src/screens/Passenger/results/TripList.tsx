@@ -6,13 +6,14 @@ import { PagedList } from '../../../components/PagedList';
 import { Stack } from '../../../components/Stack';
 import { useResultsText } from '../../../i18n/text/results';
 import type { Navigation } from '../../../navigation/routes';
+import { space } from '../../../theme';
 import { partyOf } from '../trip/legFacts';
-import { AlternativeRow } from './AlternativeRow';
+
 import { NoTrips } from './NoTrips';
-import { useNearby } from './useNearby';
+
 import { CardSkeleton } from './card/CardSkeleton';
 import { ResultCard } from './card/ResultCard';
-import { ActiveFilters } from './filters/ActiveFilters';
+import { NearbyCities, useNearby } from './NearbyCities';
 import type { SearchProps } from './searchParams';
 import { Summary } from './Summary';
 import type { Results } from './useResults';
@@ -29,7 +30,7 @@ const NEARBY_AFTER_CARDS = 3;
 export function TripList({ search, onChange, results, now, onSort }: TripListProps): ReactNode {
   const t = useResultsText();
   const navigation = useNavigation<Navigation>();
-  const { query, first, totals } = results;
+  const { query, first, bookable, extremes } = results;
   const party = useMemo(() => partyOf(search), [search]);
   const found = first?.items.length ?? 0;
   const nearbyIndex = Math.min(found, NEARBY_AFTER_CARDS) - 1;
@@ -39,24 +40,21 @@ export function TripList({ search, onChange, results, now, onSort }: TripListPro
       key={JSON.stringify(search)}
       query={query}
       header={
-        <Stack gap="none">
-          <ActiveFilters search={search} onChange={onChange} />
-          {found > 0 && totals && <Summary search={search} totals={totals} onSort={onSort} />}
-        </Stack>
+        first &&
+        found > 0 && (
+          <Summary search={search} count={bookable} extremes={first.extremes} onSort={onSort} />
+        )
       }
       renderItem={(trip, index) => (
         <Stack>
           <ResultCard
             trip={trip}
             party={party}
-            extremes={totals?.extremes}
+            extremes={extremes}
             showDate={!search.date}
             now={now}
           />
-          {index === nearbyIndex &&
-            nearby.map((city) => (
-              <AlternativeRow key={city.end + city.city} alternative={city} onChange={onChange} />
-            ))}
+          {index === nearbyIndex && <NearbyCities cities={nearby} onChange={onChange} />}
         </Stack>
       )}
       skeleton={<CardSkeleton />}
@@ -69,7 +67,7 @@ export function TripList({ search, onChange, results, now, onSort }: TripListPro
         />
       }
       footer={
-        <Stack gap="sm">
+        <Stack gap="sm" style={{ marginTop: space.sm }}>
           <AppText variant="small" color="muted" align="center">
             {t(found > 0 ? 'nothingSuits' : 'letDriversOffer')}
           </AppText>

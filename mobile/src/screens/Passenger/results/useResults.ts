@@ -1,31 +1,43 @@
-import { searchApi, type SearchResults } from '@sekka/contract';
+import { type Extremes, searchApi, type SearchResults } from '@sekka/contract';
 import { useEffect, useMemo } from 'react';
 import { useLiveTrips } from '../../../api/liveTrips';
 import { type PagedResult, prefetchPages, useApiPages } from '../../../api/queries';
+import { dayOf } from '../../../i18n/format';
 import type { SearchParams } from '../../../navigation/routes';
 import { daysAfter } from '../search/days';
+import { availability, legMinutes, partyOf } from '../trip/legFacts';
 import { toQuery } from './searchParams';
 
-export type Totals = Pick<SearchResults, 'total' | 'facets' | 'extremes'>;
+type Totals = Pick<SearchResults, 'total' | 'facets'>;
 
 export interface Results {
   query: PagedResult<SearchResults>;
   /** The first page of this very search. */
   first: SearchResults | undefined;
+  /** The total, less the listed trips that have since filled, left or been cancelled. */
+  bookable: number;
+  /** Without a shortest time where every trip takes as long, since none is then the fastest. */
+  extremes: Extremes | undefined;
   /** While a changed search loads these are the last one's, so that the controls hold still. */
   totals: Totals | undefined;
 }
 
-export function useResults(search: SearchParams, today: string): Results {
+export function useResults(search: SearchParams, now: Date): Results {
   const query = useApiPages(searchApi.search, { query: toQuery(search) }, { keepPrevious: true });
   const shown = query.data?.pages[0];
   const first = query.isPlaceholderData ? undefined : shown;
-  const ids = useMemo(
-    () => query.data?.pages.flatMap(({ items }) => items.map(({ id }) => id)) ?? [],
-    [query.data],
-  );
-  useLiveTrips(ids);
+  const trips = query.data?.pages.flatMap(({ items }) => items) ?? [];
+  useLiveTrips(trips.map(({ id }) => id));
 
+  const judged = first?.extremes;
+  const tied =
+    !query.hasNextPage && trips.every(({ leg }) => legMinutes(leg) === judged?.shortestMinutes);
+  const extremes = useMemo(
+    () => (judged && tied ? { ...judged, shortestMinutes: null } : judged),
+    [judged, tied],
+  );
+
+  const today = dayOf(now);
   const loaded = first !== undefined;
   useEffect(() => {
     if (!loaded || !search.date) return;
@@ -34,5 +46,8 @@ export function useResults(search: SearchParams, today: string): Results {
         void prefetchPages(searchApi.search, { query: toQuery({ ...search, date }) });
   }, [loaded, search, today]);
 
-  return { query, first, totals: query.isFetching ? shown : first };
+  const party = partyOf(search);
+  const gone = trips.filter((trip) => availability(trip, party, now) !== 'bookable').length;
+  const bookable = Math.max(0, (first?.total ?? 0) - gone);
+  return { query, first, bookable, extremes, totals: query.isFetching ? shown : first };
 }

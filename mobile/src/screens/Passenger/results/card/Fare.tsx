@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { DriverLine } from '../../../../components/DriverLine';
+import { Icon } from '../../../../components/Icon';
 import { Row, Stack } from '../../../../components/Stack';
+import { TRAVEL_ICONS } from '../../../../components/travelIcons';
 import { useRegion } from '../../../../hooks/useRegion';
 import { useResultsText } from '../../../../i18n/text/results';
 import { useTravelText } from '../../../../i18n/text/travel';
@@ -50,12 +52,25 @@ export function Fare({
         </AppText>
       </Row>
       <Row justify="space-between" align="flex-start">
-        <AppText
-          variant={open && !scarce ? 'small' : 'smallStrong'}
-          color={!open ? 'bad' : scarce ? 'waiting' : 'muted'}
-        >
-          {open ? seats : tripText(state)}
-        </AppText>
+        <Row wrap style={styles.aboard}>
+          <AppText
+            variant={open && !scarce ? 'small' : 'smallStrong'}
+            color={!open ? 'bad' : scarce ? 'waiting' : 'muted'}
+          >
+            {open ? seats : tripText(state)}
+          </AppText>
+          <Row gap="xs">
+            {trip.vehicle.amenities.map((amenity) => (
+              <Icon
+                key={amenity}
+                name={TRAVEL_ICONS[amenity]}
+                size={14}
+                color="muted"
+                label={travel(amenity)}
+              />
+            ))}
+          </Row>
+        </Row>
         <AppText variant="small" color="muted" align="end">
           {basis}
         </AppText>
@@ -66,6 +81,7 @@ export function Fare({
 
 const styles = StyleSheet.create({
   fare: { marginTop: space.sm, paddingTop: 6, borderTopWidth: 1, borderTopColor: colors.border },
+  aboard: { flexGrow: 1, flexBasis: 0, minWidth: '45%', rowGap: 0 },
   price: { flexShrink: 0 },
   struck: { textDecorationLine: 'line-through' },
 });

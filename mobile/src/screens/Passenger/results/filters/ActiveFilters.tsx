@@ -1,14 +1,14 @@
 import { AMENITIES } from '@sekka/contract';
 import type { ReactNode } from 'react';
 import { Chip } from '../../../../components/Chip';
-import { Row } from '../../../../components/Stack';
+
 import { useRegion } from '../../../../hooks/useRegion';
 import { useFiltersText } from '../../../../i18n/text/filters';
 import { useTravelText } from '../../../../i18n/text/travel';
 import type { SearchParams } from '../../../../navigation/routes';
 import { chosenOf, type SearchProps, toggled, withoutFilter } from '../searchParams';
 
-/** Each filter in force as a chip that removes it. Vehicle types have their chips above. */
+/** Each filter in force as a chip that removes it. Vehicle types have chips of their own. */
 export function ActiveFilters({ search, onChange }: SearchProps): ReactNode {
   const t = useFiltersText();
   const travel = useTravelText();
@@ -20,9 +20,9 @@ export function ActiveFilters({ search, onChange }: SearchProps): ReactNode {
   for (const amenity of chosenOf(AMENITIES, amenities))
     chips.push([travel(amenity), { amenities: toggled(AMENITIES, amenities, amenity) }]);
   if (instant) chips.push([travel('instant'), withoutFilter('instant')]);
-  if (chips.length === 0) return null;
+
   return (
-    <Row wrap style={{ gap: 6 }}>
+    <>
       {chips.map(([label, removal]) => (
         <Chip
           key={label}
@@ -33,6 +33,6 @@ export function ActiveFilters({ search, onChange }: SearchProps): ReactNode {
           onPress={() => onChange(removal)}
         />
       ))}
-    </Row>
+    </>
   );
 }

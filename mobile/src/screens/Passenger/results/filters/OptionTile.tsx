@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Icon, type IconName } from '../../../../components/Icon';
-import { Row, Stack } from '../../../../components/Stack';
+import { Row } from '../../../../components/Stack';
 import { Tap } from '../../../../components/Tap';
 import { useFormat } from '../../../../i18n/format';
 import { useTravelText } from '../../../../i18n/text/travel';
@@ -38,16 +38,15 @@ export function OptionTile({
       onPress={onPress}
       style={[styles.tile, selected && surfaces.selected]}
     >
-      <Row gap="xs" justify="space-between">
-        <Row wrap style={styles.name}>
+      <Row wrap justify="space-between" style={styles.heading}>
+        <Row gap="xs">
           <Icon name={icon} size={18} color={selected ? 'accent' : 'muted'} />
           <AppText variant="strong">{title}</AppText>
         </Row>
-        <Stack>
-          <AppText variant="smallStrong" color={selected ? 'accent' : 'muted'}>
-            {count}
-          </AppText>
-        </Stack>
+
+        <AppText variant="smallStrong" color={selected ? 'accent' : 'muted'}>
+          {count}
+        </AppText>
       </Row>
       <AppText variant="small" color="muted">
         {detail}
@@ -64,5 +63,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: 6,
   },
-  name: { flexShrink: 1, columnGap: 6, rowGap: 0 },
+  heading: { columnGap: space.xs, rowGap: 0 },
 });

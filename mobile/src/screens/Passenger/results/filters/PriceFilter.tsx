@@ -2,11 +2,12 @@ import { compareMoney, type Facets } from '@sekka/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
+import { Button } from '../../../../components/Button';
 import { Row, Stack } from '../../../../components/Stack';
 import { useRegion } from '../../../../hooks/useRegion';
 import { useFiltersText } from '../../../../i18n/text/filters';
 import { Slider } from '../../../../platform/Slider';
-import { colors, space } from '../../../../theme';
+import { colors, layout, space, surfaces } from '../../../../theme';
 import type { SearchProps } from '../searchParams';
 
 const HISTOGRAM_HEIGHT = 56;
@@ -29,7 +30,27 @@ export function PriceFilter({
       <AppText variant="strong">{limit}</AppText>
     </Row>
   );
-  if (!prices) return heading;
+  if (!prices || prices.min === prices.max) {
+    // As tall as the histogram it stands in for, so that the controls below hold still.
+    return (
+      <Stack gap="sm">
+        {heading}
+        <Stack gap="none" style={styles.noChoice}>
+          <AppText variant="small" color="muted" align="center">
+            {prices ? t('onePrice', { price: money(prices.min) }) : t('noPrices')}
+          </AppText>
+          {!!maxPrice && (
+            <Button
+              kind="quiet"
+              small
+              label={t('anyPrice')}
+              onPress={() => onChange({ maxPrice: undefined })}
+            />
+          )}
+        </Stack>
+      </Stack>
+    );
+  }
 
   // The slider stops at each edge of a bar, and its last stop is no limit.
   const stops = [prices.min, ...prices.bars.map(({ upTo }) => upTo)];
@@ -84,6 +105,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     marginBottom: -space.md,
   },
-  bar: { flex: 1, borderTopStartRadius: 4, borderTopEndRadius: 4 },
+  noChoice: { ...surfaces.field, ...layout.centred, minHeight: 100, padding: space.sm },
+  bar: { flex: 1, opacity: 0.6, borderTopStartRadius: 4, borderTopEndRadius: 4 },
   ends: { marginTop: -space.sm, pointerEvents: 'none' },
 });

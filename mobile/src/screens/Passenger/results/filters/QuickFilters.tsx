@@ -6,13 +6,14 @@ import { useFiltersText } from '../../../../i18n/text/filters';
 import { useTravelText } from '../../../../i18n/text/travel';
 import { space } from '../../../../theme';
 import { chosenOf, countFilters, type SearchProps, toggled } from '../searchParams';
+import { ActiveFilters } from './ActiveFilters';
 
 interface QuickFiltersProps extends SearchProps {
   facets: Facets | undefined;
   onOpen: () => void;
 }
 
-/** The way into the filter sheet, and the vehicle types that have trips. */
+/** The way into the filter sheet, the filters in force, and the vehicle types that have trips. */
 export function QuickFilters({ search, onChange, facets, onOpen }: QuickFiltersProps): ReactNode {
   const t = useFiltersText();
   const travel = useTravelText();
@@ -34,6 +35,7 @@ export function QuickFilters({ search, onChange, facets, onOpen }: QuickFiltersP
         selected={active > 0}
         onPress={onOpen}
       />
+      <ActiveFilters search={search} onChange={onChange} />
       {offered.map((type) => (
         <Chip
           key={type}
