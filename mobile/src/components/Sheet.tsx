@@ -5,7 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
+import { createContext, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '../i18n/text/common';
@@ -84,7 +84,8 @@ export function Sheet({
       modal.current?.dismiss();
     }
   }, [open, shown]);
-  useEffect(() => (open ? onBackPress(onClose) : undefined), [open, onClose]);
+  const onBack = useEffectEvent(onClose);
+  useEffect(() => (open ? onBackPress(() => onBack()) : undefined), [open]);
 
   const onDismiss = (): void => {
     if (!closedByOwner.current) onClose();

@@ -1,5 +1,9 @@
+const handlers: (() => void)[] = [];
+
+// As with Android's back button, only the newest handler answers.
+document.addEventListener('keydown', ({ key }) => key === 'Escape' && handlers.at(-1)?.(), true);
+
 export function onBackPress(handle: () => void): () => void {
-  const listener = ({ key }: KeyboardEvent): void => void (key === 'Escape' && handle());
-  document.addEventListener('keydown', listener, true);
-  return () => document.removeEventListener('keydown', listener, true);
+  handlers.push(handle);
+  return () => void handlers.splice(handlers.indexOf(handle), 1);
 }
