@@ -8,7 +8,9 @@ import {
   dayFromNow,
   dayTile,
   dayTiles,
+  enlargeText,
   expectCards,
+  expectNothingClipped,
   filtersChip,
   linkParams,
   money,
@@ -279,6 +281,15 @@ test('a rider gets the times of their own stops, in the zone of their device', a
     inTokyo + app.say('22:30 local', '22:30 محليًا'),
   );
   await abroad.check('results-abroad');
+
+  // The most that a card can hold, on the least room.
+  await addRide(server, 'Hany', day, '17:00', { ...south, minutes: 800, seatPrice: '1250.50' });
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await app.visit(`/search?origin=minya&dest=asyut&date=${day}&seats=12`);
+  await expect(card(app, 'Hany')).toContainText(/≈.*≈.*≈.*\+1/);
+  await enlargeText(app.page);
+  await app.check('results-crowded');
+  await expectNothingClipped(app.page);
 });
 
 test('the date strip keeps every day around a clock change', async ({ app, server }) => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { RouteTitle } from '../../../components/RouteTitle';
@@ -11,9 +11,7 @@ import { useTravelText } from '../../../i18n/text/travel';
 import type { SearchParams } from '../../../navigation/routes';
 import { TOUCH } from '../../../theme';
 import { partyOf } from '../trip/legFacts';
-
-// Below this width a heading would wrap, and take the room of the list.
-const NARROW = 360;
+import { useIsNarrow } from './useIsNarrow';
 
 export function SearchHeading({
   search,
@@ -25,7 +23,7 @@ export function SearchHeading({
   const t = useResultsText();
   const travel = useTravelText();
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const narrow = useIsNarrow();
   const party = partyOf(search);
   const facts = [
     search.date ? format.day(search.date) : travel('anyDate'),
@@ -34,11 +32,7 @@ export function SearchHeading({
   ];
   return (
     <Tap onPress={onPress} style={{ minHeight: TOUCH }}>
-      <RouteTitle
-        from={search.origin}
-        to={search.dest}
-        variant={width / fontScale < NARROW ? 'strong' : 'heading'}
-      />
+      <RouteTitle from={search.origin} to={search.dest} variant={narrow ? 'strong' : 'heading'} />
       <Row gap="xs">
         <AppText variant="small" color="muted">
           {facts.filter(Boolean).join(' · ')}

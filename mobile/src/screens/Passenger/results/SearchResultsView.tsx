@@ -1,5 +1,5 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { View } from 'react-native';
+
 import { IconButton } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
@@ -7,8 +7,9 @@ import { useShareLink } from '../../../hooks/useShareLink';
 import { dayOf } from '../../../i18n/format';
 import { useCommonText } from '../../../i18n/text/common';
 import { useResultsText } from '../../../i18n/text/results';
-import { space } from '../../../theme';
+
 import { CompareBar } from '../compare/CompareBar';
+import { useCompareChoice } from '../compare/useCompareChoice';
 import { DateSheet } from '../search/DateSheet';
 import { SearchForm } from '../search/SearchForm';
 import { partyOf } from '../trip/legFacts';
@@ -28,6 +29,7 @@ export function SearchResultsView({ search, onChange }: SearchProps): ReactNode 
   const t = useResultsText();
   const common = useCommonText();
   const share = useShareLink();
+  const comparing = useCompareChoice().length > 0;
   const now = useMinute();
 
   const results = useResults(search, now);
@@ -42,6 +44,7 @@ export function SearchResultsView({ search, onChange }: SearchProps): ReactNode 
   return (
     <Screen
       scrolls={false}
+      footer={comparing && <CompareBar party={partyOf(search)} />}
       title={<SearchHeading search={search} onPress={() => setSheet('edit')} />}
       actions={
         <IconButton
@@ -58,9 +61,6 @@ export function SearchResultsView({ search, onChange }: SearchProps): ReactNode 
         onOpen={() => setSheet('filters')}
       />
       <TripList {...searching} results={results} now={now} onSort={() => setSheet('sort')} />
-      <View style={{ paddingHorizontal: space.gutter, marginBottom: space.sm }}>
-        <CompareBar party={partyOf(search)} />
-      </View>
 
       <Sheet open={sheet === 'edit'} onClose={close} title={t('editSearch')} height="72%">
         <SearchForm

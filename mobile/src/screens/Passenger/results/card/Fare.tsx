@@ -12,11 +12,12 @@ import { useTravelText } from '../../../../i18n/text/travel';
 import { useTripText } from '../../../../i18n/text/trip';
 import { colors, space } from '../../../../theme';
 import type { Availability } from '../../trip/legFacts';
+import { useIsNarrow } from '../useIsNarrow';
 import { listedPrice } from './honours';
 
 const FEW_SEATS = 3;
 
-/** The driver and the seats left, beside the price. */
+/** The driver, the amenities and the seats left, beside the price. */
 export function Fare({
   trip,
   party,
@@ -30,6 +31,7 @@ export function Fare({
   const travel = useTravelText();
   const tripText = useTripText();
   const { money } = useRegion();
+  const narrow = useIsNarrow();
   const open = state === 'bookable';
   const price = listedPrice(trip, party);
   const scarce = !party.private && trip.seatsLeft <= FEW_SEATS;
@@ -41,24 +43,9 @@ export function Fare({
       : t('seatBasis');
   return (
     <Stack gap="none" style={styles.fare}>
-      <Row justify="space-between">
-        <DriverLine driver={trip.driver} />
-        <AppText
-          variant="heading"
-          color={open ? 'accent' : 'muted'}
-          style={[styles.price, !open && styles.struck]}
-        >
-          {price ? money(price) : '–'}
-        </AppText>
-      </Row>
-      <Row justify="space-between" align="flex-start">
-        <Row wrap style={styles.aboard}>
-          <AppText
-            variant={open && !scarce ? 'small' : 'smallStrong'}
-            color={!open ? 'bad' : scarce ? 'waiting' : 'muted'}
-          >
-            {open ? seats : tripText(state)}
-          </AppText>
+      <Row wrap={narrow} justify="flex-end" style={{ rowGap: 0 }}>
+        <Row wrap grow style={[{ rowGap: 0 }, narrow && styles.ownLine]}>
+          <DriverLine driver={trip.driver} />
           <Row gap="xs">
             {trip.vehicle.amenities.map((amenity) => (
               <Icon
@@ -71,6 +58,22 @@ export function Fare({
             ))}
           </Row>
         </Row>
+        <AppText
+          variant="heading"
+          color={open ? 'accent' : 'muted'}
+          style={[styles.price, !open && styles.struck]}
+        >
+          {price ? money(price) : '–'}
+        </AppText>
+      </Row>
+      <Row justify="space-between" align="flex-start">
+        <AppText
+          variant={open && !scarce ? 'small' : 'smallStrong'}
+          color={!open ? 'bad' : scarce ? 'waiting' : 'muted'}
+        >
+          {open ? seats : tripText(state)}
+        </AppText>
+
         <AppText variant="small" color="muted" align="end">
           {basis}
         </AppText>
@@ -81,7 +84,7 @@ export function Fare({
 
 const styles = StyleSheet.create({
   fare: { marginTop: space.sm, paddingTop: 6, borderTopWidth: 1, borderTopColor: colors.border },
-  aboard: { flexGrow: 1, flexBasis: 0, minWidth: '45%', rowGap: 0 },
+  ownLine: { minWidth: '100%' },
   price: { flexShrink: 0 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -10,6 +10,7 @@ import { useTripText } from '../../../../i18n/text/trip';
 import { colors, layout, radii } from '../../../../theme';
 import { legMinutes, stopsBetween } from '../../trip/legFacts';
 import { LegTime } from '../../trip/LegTime';
+import { useIsNarrow } from '../useIsNarrow';
 
 const MOST_DOTS = 4;
 
@@ -18,6 +19,7 @@ export function Journey({ trip, open }: { trip: TripCard; open: boolean }): Reac
   const t = useTripText();
   const format = useFormat();
   const { cityName } = useRegion();
+  const size = useIsNarrow() ? 'value' : 'heading';
   const { leg } = trip;
   const stops = stopsBetween(trip);
   const duration = format.duration(legMinutes(leg));
@@ -25,7 +27,7 @@ export function Journey({ trip, open }: { trip: TripCard; open: boolean }): Reac
   return (
     <Stack gap="none">
       <Row align="flex-start">
-        <LegTime leg={leg} end="board" variant="heading" color={color} />
+        <LegTime leg={leg} end="board" variant={size} color={color} />
         <Stack gap="none" grow>
           <AppText variant="smallStrong" color="muted" align="center">
             {leg.estimated ? `≈\u00a0${duration}` : duration}
@@ -43,7 +45,7 @@ export function Journey({ trip, open }: { trip: TripCard; open: boolean }): Reac
             </View>
           </Row>
         </Stack>
-        <LegTime leg={leg} end="alight" variant="heading" color={color} align="end" />
+        <LegTime leg={leg} end="alight" variant={size} color={color} align="end" />
       </Row>
       <Row align="flex-start">
         <AppText variant="small" color={color} style={styles.city}>

@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   card: { ...surfaces.card, paddingHorizontal: space.lg, paddingTop: 6, paddingBottom: space.md },
   closed: { backgroundColor: colors.page, borderStyle: 'dashed', borderColor: colors.line },
   honours: { position: 'absolute', top: -13, start: space.lg },
-  kind: { minHeight: TOUCH, paddingVertical: 6, rowGap: 2, alignContent: 'center' },
+  kind: { minHeight: TOUCH, paddingVertical: 6, alignContent: 'center' },
   toggle: { position: 'absolute', top: 7, end: space.lg },
 });

@@ -38,7 +38,7 @@ export function OptionTile({
       onPress={onPress}
       style={[styles.tile, selected && surfaces.selected]}
     >
-      <Row wrap justify="space-between" style={styles.heading}>
+      <Row wrap justify="space-between" gap="xs" style={{ rowGap: 0 }}>
         <Row gap="xs">
           <Icon name={icon} size={18} color={selected ? 'accent' : 'muted'} />
           <AppText variant="strong">{title}</AppText>
@@ -63,5 +63,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: 6,
   },
-  heading: { columnGap: space.xs, rowGap: 0 },
 });
