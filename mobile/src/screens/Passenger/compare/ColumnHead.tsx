@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isOffRoute } from '../../../api/tripPatches';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Stack';
 import { Tap } from '../../../components/Tap';
 import { TRAVEL_ICONS } from '../../../components/travelIcons';
 import { isolate } from '../../../i18n/bidi';
@@ -48,10 +49,14 @@ export function ColumnHead({ reading, onOpen, onRemove }: ColumnHeadProps): Reac
             size={24}
             color={reading.shown?.state === 'bookable' ? 'accent' : 'muted'}
           />
-          <AppText variant="smallStrong" style={styles.type}>
-            {travel(trip.vehicle.type)}
-          </AppText>
-          <AppText variant="small" color="muted" numberOfLines={2} style={styles.model}>
+          <Row wrap style={styles.type}>
+            <AppText variant="smallStrong">{travel(trip.vehicle.type)}</AppText>
+            <AppText variant="small">
+              {trip.leg.boardEstimated && '≈\u00a0'}
+              {nameOf(trip).time}
+            </AppText>
+          </Row>
+          <AppText variant="small" color="muted" numberOfLines={1} style={styles.model}>
             {isolate(`${trip.vehicle.make} ${trip.vehicle.model}`)}
           </AppText>
         </Tap>
@@ -77,7 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     padding: space.sm,
   },
-  type: { marginTop: space.xs },
+  type: { marginTop: 2, columnGap: 6, rowGap: 0 },
   model: { fontSize: 12, lineHeight: 16, maxWidth: '100%' },
   remove: { ...layout.centred, position: 'absolute', top: 0, end: 0, width: TOUCH, height: TOUCH },
 });

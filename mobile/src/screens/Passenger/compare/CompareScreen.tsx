@@ -15,7 +15,6 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { unchoose } from '../../../storage/compareChoice';
 import { layout, space } from '../../../theme';
 import { partyOf, partyParams } from '../trip/legFacts';
-import { useLegWords } from '../trip/useLegWords';
 import { useTripNavigation } from '../trip/useTripNavigation';
 import { type TripReading, useTrips } from '../trip/useTrips';
 import { ColumnAction } from './ColumnAction';
@@ -41,7 +40,6 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>): Re
   const t = useCompareText();
   const tripText = useTripText();
   const common = useCommonText();
-  const words = useLegWords();
   const format = useFormat();
   const { cityName } = useRegion();
   const share = useShareLink();
@@ -86,7 +84,6 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>): Re
       common('fromTo', { from: cityName(leg.from), to: cityName(leg.to) }),
     ),
     shared(trips, ({ leg }) => format.day(leg.boardAt)),
-    words.party(party),
   ];
   const needsAnother = columns.filter((shown) => shown?.state === 'bookable').length < 2;
   return (

@@ -18,10 +18,10 @@ function Cell({
   best: TripCard[];
 }): ReactNode {
   const t = useCompareText();
-  const value = shown && row.value(shown.trip);
-  const note = shown && row.note?.(shown.trip);
   const isBest = !!shown && best.includes(shown.trip);
   const plain = shown?.state === 'bookable' ? 'text' : 'muted';
+  const value = shown && row.value(shown.trip, plain);
+  const note = shown && row.notes?.(shown.trip).filter(Boolean).join('\n');
   return (
     <Stack role="cell" gap="none" grow align="center" style={[styles.cell, isBest && styles.best]}>
       {typeof value === 'string' ? (

@@ -25,15 +25,16 @@ const least = (valueOf: (trip: TripCard) => number): Judge => lowest(valueOf, (a
 const most = (valueOf: (trip: TripCard) => number | null): Judge =>
   lowest(valueOf, (a, b) => b - a);
 
+/** The price of the whole vehicle, while it can still be had. */
+export function openWholePrice(trip: TripCard): string | null {
+  return trip.seatsLeft === trip.seatsOffered ? trip.wholePrice : null;
+}
+
 const shortest = least(({ leg }) => legMinutes(leg));
 
 export const BEST = {
   total: lowest((trip) => trip.total, compareMoney),
-  seatPrice: lowest((trip) => trip.seatPrice, compareMoney),
-  wholePrice: lowest(
-    (trip) => (trip.seatsLeft === trip.seatsOffered ? trip.wholePrice : null),
-    compareMoney,
-  ),
+  wholePrice: lowest(openWholePrice, compareMoney),
   // An estimate never wins, and a longer ride beside it is not called the fastest either.
   duration: (trips) => shortest(trips).filter(({ leg }) => !leg.estimated),
   stops: least((trip) => stopsBetween(trip).length),

@@ -2,20 +2,21 @@ import type { Party, TripCard } from '@sekka/contract';
 import type { ReactNode } from 'react';
 import { useRegion } from '../../../hooks/useRegion';
 import { isolate } from '../../../i18n/bidi';
-import { dayOf, useFormat } from '../../../i18n/format';
+import { dayOf, formatAmount, useFormat } from '../../../i18n/format';
 import { useCompareText } from '../../../i18n/text/compare';
 import { useTravelText } from '../../../i18n/text/travel';
 import { useTripText } from '../../../i18n/text/trip';
+import type { ColorName } from '../../../theme';
 import { ridesPartWay } from '../trip/legFacts';
 import { LegTime } from '../trip/LegTime';
 import { useLegWords } from '../trip/useLegWords';
-import { BEST, type Judge } from './bestOf';
+import { BEST, type Judge, openWholePrice } from './bestOf';
 
 export interface CompareRow {
   label: string;
   /** Null where the trip has none. */
-  value(trip: TripCard): ReactNode;
-  note?(trip: TripCard): string | false;
+  value(trip: TripCard, color: ColorName): ReactNode;
+  notes?(trip: TripCard): (string | false)[];
   /** Words, not a figure, so set smaller. */
   wordy?: boolean;
   best?: { judge: Judge; mark: string };
@@ -42,18 +43,17 @@ export function useCompareRows(trips: TripCard[], party: Party): CompareRow[] {
     {
       label: words.totalFor(party),
       value: ({ total }) => price(total),
-      note: (trip) => ridesPartWay(trip) && tripText('wholeRouteFare'),
+      notes: (trip) => [
+        !party.private && party.seats > 1 && t('each', { price: formatAmount(trip.seatPrice) }),
+        ridesPartWay(trip) && tripText('wholeRouteFare'),
+      ],
       best: cheapest(BEST.total),
     },
-    (party.private || party.seats > 1) && {
-      label: tripText('perSeat'),
-      value: ({ seatPrice }) => price(seatPrice),
-      best: cheapest(BEST.seatPrice),
-    },
+    party.private && { label: tripText('perSeat'), value: ({ seatPrice }) => price(seatPrice) },
     !party.private &&
-      trips.some(({ wholePrice }) => wholePrice !== null) && {
+      trips.some(openWholePrice) && {
         label: travel('wholeVehicle'),
-        value: (trip) => (trip.seatsLeft === trip.seatsOffered ? price(trip.wholePrice) : null),
+        value: (trip) => price(openWholePrice(trip)),
         best: cheapest(BEST.wholePrice),
       },
     !shared(trips, ({ leg }) => leg.from) && {
@@ -73,12 +73,16 @@ export function useCompareRows(trips: TripCard[], party: Party): CompareRow[] {
     },
     {
       label: t('leaves'),
-      value: ({ leg }) => <LegTime leg={leg} end="board" variant="strong" align="center" />,
-      note: (trip) => trip.leg.from !== trip.originCity && words.bookBy(trip),
+      value: ({ leg }, color) => (
+        <LegTime leg={leg} color={color} end="board" variant="strong" align="center" />
+      ),
+      notes: (trip) => [trip.leg.from !== trip.originCity && words.bookBy(trip)],
     },
     {
       label: t('arrives'),
-      value: ({ leg }) => <LegTime leg={leg} end="alight" variant="strong" align="center" />,
+      value: ({ leg }, color) => (
+        <LegTime leg={leg} color={color} end="alight" variant="strong" align="center" />
+      ),
     },
     {
       label: t('takes'),
@@ -102,15 +106,15 @@ export function useCompareRows(trips: TripCard[], party: Party): CompareRow[] {
         driver.ratingAvg === null
           ? travel('newDriver')
           : t('stars', { rating: driver.ratingAvg.toFixed(1) }),
-      note: ({ driver }) => isolate(driver.name),
+      notes: ({ driver }) => [isolate(driver.name)],
       best: { judge: BEST.rating, mark: t('topRated') },
     },
     {
       label: t('onBoard'),
       value: ({ vehicle }) =>
-        vehicle.amenities
-          .map((amenity) => (amenity === 'ac' ? t('ac') : travel(amenity)))
-          .join('\n') || null,
+        format.list(
+          vehicle.amenities.map((amenity) => (amenity === 'ac' ? t('ac') : travel(amenity))),
+        ) || null,
       wordy: true,
       best: { judge: BEST.amenities, mark: t('most') },
     },

@@ -15,6 +15,7 @@ import { useCommonText } from '../../../i18n/text/common';
 import { useTravelText } from '../../../i18n/text/travel';
 import { useTripText } from '../../../i18n/text/trip';
 import type { ScreenProps } from '../../../navigation/routes';
+import { space, TOUCH } from '../../../theme';
 import { CompareBar } from '../compare/CompareBar';
 import { CompareToggle, useIsCompared } from '../compare/CompareToggle';
 import { DriverCard } from './DriverCard';
@@ -43,7 +44,7 @@ function Highlights({
   const seatsMatter = state !== 'cancelled' && state !== 'departed';
   return (
     <>
-      <Row>
+      <Row style={{ minHeight: TOUCH, marginVertical: -space.sm }}>
         <Row wrap grow gap="xs">
           <Pill icon="time-outline" label={`${words.duration(trip)} · ${words.stops(trip)}`} />
           {seatsMatter && (

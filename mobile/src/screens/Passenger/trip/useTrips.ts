@@ -41,7 +41,7 @@ export interface TripReading {
 }
 
 interface Copy {
-  card: TripCard;
+  card: TripCard | TripDetail;
   at: number;
 }
 
@@ -59,15 +59,16 @@ function newestCopy({ id, origin, dest }: Wanted): Copy | undefined {
 }
 
 function show(
-  card: TripCard,
+  card: Copy['card'],
   detail: TripDetail | undefined,
   party: Party,
   myId?: string,
 ): ShownTrip {
   const state = availability(card, party, Date.now());
+  const timed = 'calls' in card ? card : detail;
   return {
     trip: { ...card, total: partyTotal(card, party) },
-    calls: detail?.version === card.version ? detail.calls : undefined,
+    calls: timed?.version === card.version ? timed.calls : undefined,
     state: state === 'bookable' && card === detail && !detail.bookable ? 'withdrawn' : state,
     isOwn: card.driver.id === myId,
   };
