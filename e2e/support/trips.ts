@@ -1,16 +1,7 @@
-import { expect } from '@playwright/test';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sekka/contract';
-import { RegionService } from '../../backend/dist/region/region.service.js';
 import { TripWriter } from '../../backend/dist/trips/trip-writer.js';
+import { cairoTime, dayFromNow } from './results.js';
 
-/** The instant at which the region's clock shows `time`, some days from now. */
-export function regionTime(server, days: number, time: string) {
-  const regions = server.get(RegionService);
-  const asUtc = new Date(`${regions.dayOf(server.clock.in(days * DAY_MS))}T${time}Z`);
-  return new Date(
-    asUtc.getTime() - regions.offsetAt(new Date(asUtc.getTime() - 2 * HOUR_MS)) * MINUTE_MS,
-  );
-}
+export const inDays = (days, time) => cairoTime(dayFromNow(days), time);
 
 /** Changes a trip as bookings and its driver do, which tells those who watch it. */
 export function live(server, { id }) {
@@ -58,49 +49,4 @@ export async function tapSocket(page) {
       tap.held.splice(0).forEach((send) => send());
     },
   };
-}
-
-/** A 320 px phone with text at 130%. Call it once the screen is drawn. */
-export async function shrinkAndEnlarge(page) {
-  await page.setViewportSize({ width: 320, height: 640 });
-  await page.evaluate(() => {
-    const texts = [...document.querySelectorAll<HTMLElement>('div[dir], h1, h2')]
-      .map((text) => ({ text, style: pick(getComputedStyle(text)) }))
-      .filter(({ style }) => style.family.includes('Cairo'));
-    function pick({ fontFamily, fontSize, lineHeight }) {
-      return { family: fontFamily, size: parseFloat(fontSize), line: parseFloat(lineHeight) };
-    }
-    for (const { text, style } of texts) {
-      text.style.fontSize = `${style.size * 1.3}px`;
-      text.style.lineHeight = `${style.line * 1.3}px`;
-    }
-  });
-}
-
-/** No word is split across lines, or reaches outside the screen or its table cell. */
-export async function expectWholeWords(page) {
-  const broken = await page.evaluate(() => {
-    const found = [];
-    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
-    while (walker.nextNode()) {
-      const node = walker.currentNode;
-      const box = (
-        node.parentElement.closest('[role=cell], [role=columnheader]') ?? document.body
-      ).getBoundingClientRect();
-      for (const word of node.textContent.matchAll(/\p{L}+|[\d:,.]*\d/gu)) {
-        const range = new Range();
-        range.setStart(node, word.index);
-        range.setEnd(node, word.index + word[0].length);
-        const parts = [...range.getClientRects()].filter(({ width }) => width > 0);
-        const isSplit = parts.some(({ top }) => Math.abs(top - parts[0].top) > 8);
-        if (
-          isSplit ||
-          parts.some(({ left, right }) => left < box.left - 1 || right > box.right + 1)
-        )
-          found.push(word[0]);
-      }
-    }
-    return found;
-  });
-  expect(broken).toEqual([]);
 }

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { addDriver, addPassenger, addTrip, addVehicle } from '../support/records.js';
+import { enlargeText, expectNothingClipped } from '../support/results.js';
 import { expect, test } from '../support/test.js';
-import { expectWholeWords, live, regionTime, shrinkAndEnlarge, tapSocket } from '../support/trips.js';
+import { inDays, live, tapSocket } from '../support/trips.js';
 
-const linkTo = (trips) => `/compare?seats=2&trips=${trips.map(({ id }) => `${id}~cairo~alexandria`).join()}`;
+const linkTo = (trips) =>
+  `/compare?seats=2&trips=${trips.map(({ id }) => `${id}~cairo~alexandria`).join()}`;
 
 function cells(app, en, ar) {
   const header = app.role('rowheader', en, ar);
@@ -12,7 +14,9 @@ function cells(app, en, ar) {
 
 /** Which columns of a row carry its mark. */
 async function expectMarked(row, mark, marked) {
-  await expect.poll(async () => (await row.allTextContents()).map((text) => text.includes(mark))).toEqual(marked);
+  await expect
+    .poll(async () => (await row.allTextContents()).map((text) => text.includes(mark)))
+    .toEqual(marked);
 }
 
 /** A cheap bus, a van boarded at a stop whose estimate is the shortest, and a car a day later. */
@@ -21,12 +25,11 @@ async function addRivals(server) {
     const driver = await addDriver(server, person);
     return addTrip(server, { driver, vehicle: await addVehicle(server, driver, car), ...terms });
   };
-  const at = (days, time) => regionTime(server, days, time);
   return [
     await add(
       { ratingSum: 141, ratingCount: 30 },
       { type: 'bus', make: 'MCV', model: '600', seats: 21, amenities: ['ac', 'usb', 'toilet'] },
-      { departAt: at(2, '07:30'), arriveAt: at(2, '11:00'), meetingPoint: 'Ramses Square' },
+      { departAt: inDays(2, '07:30'), arriveAt: inDays(2, '11:00'), meetingPoint: 'Ramses Square' },
     ),
     await add(
       { name: 'Mona Samy', ratingSum: 39, ratingCount: 8 },
@@ -34,8 +37,8 @@ async function addRivals(server) {
       {
         originCity: 'beni-suef',
         stops: ['cairo'],
-        departAt: at(2, '09:00'),
-        arriveAt: at(2, '12:15'),
+        departAt: inDays(2, '09:00'),
+        arriveAt: inDays(2, '12:15'),
         seatPrice: '220.00',
         instantBook: false,
       },
@@ -43,12 +46,20 @@ async function addRivals(server) {
     await add(
       { name: 'Youssef Ali' },
       { type: 'car', make: 'Kia', model: 'Cerato', seats: 3, amenities: ['ac', 'luggage'] },
-      { departAt: at(3, '22:45'), arriveAt: at(4, '01:15'), seatPrice: '625.25', wholePrice: '1100.00' },
+      {
+        departAt: inDays(3, '22:45'),
+        arriveAt: inDays(4, '01:15'),
+        seatPrice: '625.25',
+        wholePrice: '1100.00',
+      },
     ),
   ];
 }
 
-test('a compare link sets three trips side by side and marks the best of each row', async ({ app, server }) => {
+test('a compare link sets three trips side by side and marks the best of each row', async ({
+  app,
+  server,
+}) => {
   const trips = await addRivals(server);
   await app.open(await addPassenger(server), linkTo(trips));
   const totals = cells(app, 'Total for 2 seats', 'الإجمالي لمقعدين');
@@ -61,14 +72,27 @@ test('a compare link sets three trips side by side and marks the best of each ro
   await expect(cells(app, 'Arrives', 'الوصول')).toContainText(['11:00', '12:15', '+1']);
   await expect(cells(app, 'Date', 'التاريخ')).toHaveCount(3);
   await expectMarked(takes, fastest, [false, false, false]);
-  await expectMarked(cells(app, 'Stops', 'المحطات'), app.say('Fewest', 'الأقل'), [false, false, false]);
-  await expectMarked(cells(app, 'Driver', 'السائق'), app.say('Top rated', 'الأعلى'), [false, true, false]);
-  await expectMarked(cells(app, 'Booking', 'الحجز'), app.say('No wait', 'بلا انتظار'), [true, false, true]);
+  await expectMarked(cells(app, 'Stops', 'المحطات'), app.say('Fewest', 'الأقل'), [
+    false,
+    false,
+    false,
+  ]);
+  await expectMarked(cells(app, 'Driver', 'السائق'), app.say('Top rated', 'الأعلى'), [
+    false,
+    true,
+    false,
+  ]);
+  await expectMarked(cells(app, 'Booking', 'الحجز'), app.say('No wait', 'بلا انتظار'), [
+    true,
+    false,
+    true,
+  ]);
   await expect(app.button(/^Book the/, /^احجز رحلة/)).toHaveCount(3);
   await app.check('compare');
 
-  await shrinkAndEnlarge(app.page);
-  await expectWholeWords(app.page);
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await enlargeText(app.page);
+  await expectNothingClipped(app.page);
   await app.check('compare-large');
   await cells(app, 'Booking', 'الحجز').first().scrollIntoViewIfNeeded();
   await expect(app.page.getByRole('columnheader').first()).toBeInViewport();
@@ -79,7 +103,9 @@ test('a compare link sets three trips side by side and marks the best of each ro
   await expect(app.page).not.toHaveURL(new RegExp(trips[1].id));
   await expectMarked(takes, fastest, [false, true]);
   await app.button('Open the 22:45 Car', 'افتح رحلة 22:45، سيارة').click();
-  await expect(app.page).toHaveURL(new RegExp(`/trips/${trips[2].id}\\?origin=cairo&dest=alexandria&seats=2`));
+  await expect(app.page).toHaveURL(
+    new RegExp(`/trips/${trips[2].id}\\?origin=cairo&dest=alexandria&seats=2`),
+  );
 });
 
 test('compared trips change live, and the marks move with them', async ({ app, server }) => {
@@ -116,7 +142,10 @@ test('compared trips change live, and the marks move with them', async ({ app, s
 
 test('a damaged compare link shows what it can', async ({ app, server }) => {
   const trip = await addTrip(server);
-  await app.open(await addPassenger(server), linkTo([trip, { id: randomUUID() }, { id: 'cut-sho' }]));
+  await app.open(
+    await addPassenger(server),
+    linkTo([trip, { id: randomUUID() }, { id: 'cut-sho' }]),
+  );
   await expect(app.text('Not found', 'غير موجودة')).toHaveCount(2);
   await live(server, trip).takeSeats(2);
   await expect(cells(app, 'Seats left', 'المقاعد المتبقية')).toHaveText(['12', '–', '–']);

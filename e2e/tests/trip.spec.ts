@@ -1,13 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { addDriver, addPassenger, addTrip, addVehicle, newPhone } from '../support/records.js';
+import { enlargeText, expectNothingClipped, money } from '../support/results.js';
 import { expect, test } from '../support/test.js';
-import { expectWholeWords, live, regionTime, shrinkAndEnlarge, tapSocket } from '../support/trips.js';
+import { inDays, live, tapSocket } from '../support/trips.js';
 
 const book = (app) => app.button('Book', 'احجز');
 const similar = (app) => app.button('See similar trips', 'اعرض رحلات مشابهة');
-const total = (app) => app.page.getByRole('status').filter({ hasText: app.say('Total', 'الإجمالي') });
-const money = (app, amount) => app.say(`EGP ${amount}`, `${amount} ج.م`);
+const total = (app) =>
+  app.page.getByRole('status').filter({ hasText: app.say('Total', 'الإجمالي') });
 const stop = (app, en, ar) => app.page.getByRole('listitem').filter({ hasText: app.say(en, ar) });
+
+function signal() {
+  let resolve;
+  const promise = new Promise((done) => (resolve = done));
+  return { promise, resolve };
+}
 
 /** Beni Suef 20:30, Cairo at an estimated time, Tanta 23:45, Alexandria 01:15. */
 async function addNightTrip(server) {
@@ -19,9 +26,9 @@ async function addNightTrip(server) {
     originCity: 'beni-suef',
     stops: ['cairo', 'tanta'],
     destCity: 'alexandria',
-    departAt: regionTime(server, 2, '20:30'),
-    stopTimes: [null, regionTime(server, 2, '23:45')],
-    arriveAt: regionTime(server, 3, '01:15'),
+    departAt: inDays(2, '20:30'),
+    stopTimes: [null, inDays(2, '23:45')],
+    arriveAt: inDays(3, '01:15'),
     seatsOffered: 4,
     seatPrice: '400.00',
     wholePrice: '1150.00',
@@ -30,15 +37,24 @@ async function addNightTrip(server) {
   });
 }
 
-test('a trip shows the part that the passenger rides, and what it costs them', async ({ newApp, server }) => {
+test('a trip shows the part that the passenger rides, and what it costs them', async ({
+  newApp,
+  server,
+}) => {
   const app = await newApp({ permissions: ['clipboard-read', 'clipboard-write'] });
   const { page } = app;
   const trip = await addNightTrip(server);
   await app.open(await addPassenger(server), `/trips/${trip.id}?origin=cairo&seats=3`);
 
-  await expect(app.role('heading', 'Cairo to Alexandria', 'من القاهرة إلى الإسكندرية')).toBeVisible();
-  await expect(stop(app, 'Beni Suef', 'بني سويف')).toContainText(app.say(/Not part of your ride.*20:30/, /خارج مشوارك.*20:30/));
-  await expect(stop(app, 'Cairo', 'القاهرة')).toContainText(app.say(/You get on here≈/, /تركب من هنا≈/));
+  await expect(
+    app.role('heading', 'Cairo to Alexandria', 'من القاهرة إلى الإسكندرية'),
+  ).toBeVisible();
+  await expect(stop(app, 'Beni Suef', 'بني سويف')).toContainText(
+    app.say(/Not part of your ride.*20:30/, /خارج مشوارك.*20:30/),
+  );
+  await expect(stop(app, 'Cairo', 'القاهرة')).toContainText(
+    app.say(/You get on here≈/, /تركب من هنا≈/),
+  );
   await expect(stop(app, 'Tanta', 'طنطا')).toHaveText(app.say('Tanta23:45', 'طنطا23:45'));
   await expect(stop(app, 'You get off here', 'تنزل هنا')).toContainText(/01:15.\+1/);
   for (const [en, ar] of [
@@ -61,7 +77,8 @@ test('a trip shows the part that the passenger rides, and what it costs them', a
   await app.check('trip');
 
   await test.step('the gallery follows the reading direction', async () => {
-    const photo = (number) => page.getByRole('img', { name: app.say(`photo ${number} of 3`, `الصورة ${number} من 3`) });
+    const photo = (number) =>
+      page.getByRole('img', { name: app.say(`photo ${number} of 3`, `الصورة ${number} من 3`) });
     const [from, to] = app.say([300, 100], [100, 300]);
     await page.mouse.move(from, 150);
     await page.mouse.down();
@@ -78,16 +95,26 @@ test('a trip shows the part that the passenger rides, and what it costs them', a
   await app.button('Share', 'مشاركة').click();
   await expect(app.text('Link copied', 'تم نسخ الرابط')).toBeVisible();
   const link = new URL(await page.evaluate(() => navigator.clipboard.readText()));
-  expect(link.pathname + link.search).toBe(`/trips/${trip.id}?origin=cairo&dest=alexandria&seats=3&private=true`);
+  expect(link.pathname + link.search).toBe(
+    `/trips/${trip.id}?origin=cairo&dest=alexandria&seats=3&private=true`,
+  );
 
-  await shrinkAndEnlarge(page);
-  await expectWholeWords(page);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await enlargeText(page);
+  await expectNothingClipped(page);
   await stop(app, 'Tanta', 'طنطا').scrollIntoViewIfNeeded();
   await app.check('trip-large');
 });
 
-test('an open trip follows every change, even one made while nobody was listening', async ({ app, server }) => {
-  const trip = await addTrip(server, { seatsOffered: 9, wholePrice: '1500.00', meetingPoint: 'Ramses Square' });
+test('an open trip follows every change, even one made while nobody was listening', async ({
+  app,
+  server,
+}) => {
+  const trip = await addTrip(server, {
+    seatsOffered: 9,
+    wholePrice: '1500.00',
+    meetingPoint: 'Ramses Square',
+  });
   const driver = live(server, trip);
   const socket = await tapSocket(app.page);
   socket.holdWatches();
@@ -103,9 +130,26 @@ test('an open trip follows every change, even one made while nobody was listenin
   await expect(total(app)).toContainText(money(app, '411'));
   await expect(app.text('Almaza terminal')).toBeVisible();
 
+  await test.step('a slow reply does not undo a change that overtook it', async () => {
+    const [read, released] = [signal(), signal()];
+    const delay = async (call) => {
+      const response = await call.fetch();
+      read.resolve();
+      await released.promise;
+      await call.fulfill({ response });
+    };
+    await app.page.route('**/api/trips/*', delay, { times: 1 });
+    await driver.edit({ meetingPoint: 'Abbasiya' });
+    await read.promise;
+    await driver.takeSeats(1);
+    await expect(app.text('7 seats left', 'بقيت 7 مقاعد')).toBeVisible();
+    released.resolve();
+    await expect(app.text('Abbasiya')).toBeVisible();
+  });
+
   await socket.drop();
-  await driver.takeSeats(3);
-  await expect(app.text('8 seats left', 'بقيت 8 مقاعد')).toBeVisible();
+  await driver.takeSeats(2);
+  await expect(app.text('7 seats left', 'بقيت 7 مقاعد')).toBeVisible();
   socket.restore();
   await expect(app.text('5 seats left', 'بقيت 5 مقاعد')).toBeVisible();
 
@@ -123,13 +167,21 @@ test('an open trip follows every change, even one made while nobody was listenin
   await expect(app.page).toHaveURL(/\/search\?origin=cairo&dest=alexandria&seats=2&date=\d{4}-/);
 });
 
-test('a trip link survives sign-up in another zone, and stays readable offline', async ({ newApp, server }) => {
+test('a trip link survives sign-up in another zone, and stays readable offline', async ({
+  newApp,
+  server,
+}) => {
   const app = await newApp({ timezoneId: 'Asia/Kolkata' });
   const trip = await addNightTrip(server);
   await app.page.goto(`${server.url}/trips/${trip.id}?dest=tanta&seats=2`);
   await app.signUp(newPhone());
-  const onDevice = trip.departAt.toLocaleTimeString('en-GB', { timeZone: 'Asia/Kolkata', timeStyle: 'short' });
-  await expect(stop(app, 'Beni Suef', 'بني سويف')).toContainText(onDevice + app.say('20:30 local', '20:30 محليًا'));
+  const onDevice = trip.departAt.toLocaleTimeString('en-GB', {
+    timeZone: 'Asia/Kolkata',
+    timeStyle: 'short',
+  });
+  await expect(stop(app, 'Beni Suef', 'بني سويف')).toContainText(
+    onDevice + app.say('20:30 local', '20:30 محليًا'),
+  );
   await expect(app.text('Railway station, east gate')).toBeVisible();
   await expect(total(app)).toContainText(money(app, '800'));
 

@@ -56,7 +56,7 @@ export function ColumnHead({ reading, onOpen, onRemove }: ColumnHeadProps): Reac
               {nameOf(trip).time}
             </AppText>
           </Row>
-          <AppText variant="small" color="muted" numberOfLines={1} style={styles.model}>
+          <AppText variant="small" color="muted" numberOfLines={2} style={styles.model}>
             {isolate(`${trip.vehicle.make} ${trip.vehicle.model}`)}
           </AppText>
         </Tap>

@@ -7,7 +7,7 @@ import { useCompareText } from '../../../i18n/text/compare';
 import { useTravelText } from '../../../i18n/text/travel';
 import { useTripText } from '../../../i18n/text/trip';
 import type { ColorName } from '../../../theme';
-import { ridesPartWay } from '../trip/legFacts';
+import { ridesPartWay, wholeCostsNoMore } from '../trip/legFacts';
 import { LegTime } from '../trip/LegTime';
 import { useLegWords } from '../trip/useLegWords';
 import { BEST, type Judge, openWholePrice } from './bestOf';
@@ -54,6 +54,7 @@ export function useCompareRows(trips: TripCard[], party: Party): CompareRow[] {
       trips.some(openWholePrice) && {
         label: travel('wholeVehicle'),
         value: (trip) => price(openWholePrice(trip)),
+        notes: (trip) => [wholeCostsNoMore(trip, party) && t('wholeNoDearer')],
         best: cheapest(BEST.wholePrice),
       },
     !shared(trips, ({ leg }) => leg.from) && {
@@ -98,7 +99,7 @@ export function useCompareRows(trips: TripCard[], party: Party): CompareRow[] {
     {
       label: t('seatsLeft'),
       value: ({ seatsLeft }) => String(seatsLeft),
-      best: { judge: BEST.seatsLeft, mark: t('most') },
+      best: { judge: BEST.seatsLeft, mark: t('mostSeats') },
     },
     {
       label: tripText('driver'),
@@ -116,7 +117,7 @@ export function useCompareRows(trips: TripCard[], party: Party): CompareRow[] {
           vehicle.amenities.map((amenity) => (amenity === 'ac' ? t('ac') : travel(amenity))),
         ) || null,
       wordy: true,
-      best: { judge: BEST.amenities, mark: t('most') },
+      best: { judge: BEST.amenities, mark: t('bestEquipped') },
     },
     {
       label: tripText('meetingPoint'),
