@@ -39,6 +39,6 @@ export function CompareBar({ party }: { party: Party }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { ...surfaces.card, padding: space.sm },
+  bar: { ...surfaces.card, padding: space.sm, marginVertical: space.sm },
   open: { paddingHorizontal: space.gutter },
 });
