@@ -4,10 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { isOffRoute } from '../../../api/tripPatches';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Stack';
 import { Tap } from '../../../components/Tap';
 import { TRAVEL_ICONS } from '../../../components/travelIcons';
-import { isolate } from '../../../i18n/bidi';
 import { useCommonText } from '../../../i18n/text/common';
 import { useCompareText } from '../../../i18n/text/compare';
 import { useTravelText } from '../../../i18n/text/travel';
@@ -49,15 +47,12 @@ export function ColumnHead({ reading, onOpen, onRemove }: ColumnHeadProps): Reac
             size={24}
             color={reading.shown?.state === 'bookable' ? 'accent' : 'muted'}
           />
-          <Row wrap style={styles.type}>
-            <AppText variant="smallStrong">{travel(trip.vehicle.type)}</AppText>
-            <AppText variant="small">
-              {trip.leg.boardEstimated && '≈\u00a0'}
-              {nameOf(trip).time}
-            </AppText>
-          </Row>
-          <AppText variant="small" color="muted" numberOfLines={2} style={styles.model}>
-            {isolate(`${trip.vehicle.make} ${trip.vehicle.model}`)}
+          <AppText variant="smallStrong" style={styles.type}>
+            {travel(trip.vehicle.type)}
+          </AppText>
+          <AppText variant="small" color="muted">
+            {trip.leg.boardEstimated && '≈\u00a0'}
+            {nameOf(trip).time}
           </AppText>
         </Tap>
       ) : (
@@ -82,7 +77,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     padding: space.sm,
   },
-  type: { marginTop: 2, columnGap: 6, rowGap: 0 },
-  model: { fontSize: 12, lineHeight: 16, maxWidth: '100%' },
+  type: { marginTop: 2 },
   remove: { ...layout.centred, position: 'absolute', top: 0, end: 0, width: TOUCH, height: TOUCH },
 });

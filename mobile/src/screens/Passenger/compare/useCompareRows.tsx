@@ -111,6 +111,12 @@ export function useCompareRows(trips: TripCard[], party: Party): CompareRow[] {
       best: { judge: BEST.rating, mark: t('topRated') },
     },
     {
+      label: tripText('vehicle'),
+      value: ({ vehicle }) => isolate(`${vehicle.make} ${vehicle.model}`),
+      notes: ({ vehicle }) => [String(vehicle.year)],
+      wordy: true,
+    },
+    {
       label: t('onBoard'),
       value: ({ vehicle }) =>
         format.list(
