@@ -60,7 +60,12 @@ export function formatsFor(language: Language): Formats {
     dayAndTime: (when) => pattern(when, `${words.day}${words.comma} HH:mm`),
     fullDate: (when) => pattern(when, 'd MMMM yyyy'),
     weekday: (when) => pattern(when, words.weekday),
-    ago: (when) => formatDistanceStrict(toDate(when), new Date(), { locale, addSuffix: true }),
+    // date-fns leaves Arabic duals in the nominative, which is wrong after "منذ".
+    ago: (when) =>
+      formatDistanceStrict(toDate(when), Math.max(Date.now(), +toDate(when) + 1000), {
+        locale,
+        addSuffix: true,
+      }).replace(/ان$/, 'ين'),
     duration: (total) => {
       const [hours, minutes] = [Math.floor(Math.round(total) / 60), Math.round(total) % 60];
       if (hours === 0) return `${minutes} ${words.minutes}`;

@@ -27,3 +27,8 @@ test('Arabic shows full month names and Latin digits', () => {
   expect(format.money('1250.50', 'EGP')).toBe('1,250.50\u00a0ج.م');
   expect(formatsFor('en').money('1000000.00', 'EGP')).toBe('EGP\u00a01,000,000');
 });
+
+test('an age of two units reads as an Arabic dual, and is never in the future', () => {
+  expect(formatsFor('ar').ago(new Date(Date.now() - 120_000))).toBe('منذ دقيقتين');
+  expect(formatsFor('en').ago(new Date(Date.now() + 120_000))).toBe('1 second ago');
+});
