@@ -18,6 +18,10 @@ export function firstName(name: string): string {
   return /^(?:(?:عبد|[أا]بو|abd(?:\s+[ae]l)?|abd[eu]l|abo?u)\s+)?\S*/i.exec(name)?.[0] ?? '';
 }
 
+export function licenceDay(user: UserRow): string | null {
+  return user.licenceExpiresOn?.toISOString().slice(0, 10) ?? null;
+}
+
 export function presentUser(user: UserRow, isReviewer: boolean): User {
   const roles: User['roles'] = ['passenger'];
   if (user.isDriver) roles.push('driver');
@@ -32,7 +36,7 @@ export function presentUser(user: UserRow, isReviewer: boolean): User {
     activeRole: user.activeRole,
     idStatus: user.idStatus,
     driverStatus: user.driverStatus,
-    licenceExpiresOn: user.licenceExpiresOn?.toISOString().slice(0, 10) ?? null,
+    licenceExpiresOn: licenceDay(user),
     ratingAvg: ratingAvg(user),
     ratingCount: user.ratingCount,
     createdAt: user.createdAt.toISOString(),

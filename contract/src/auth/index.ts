@@ -1,2 +1,3 @@
 export * from './sign-in.js';
 export * from './user.js';
+export * from './standing.js';

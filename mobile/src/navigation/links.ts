@@ -12,6 +12,19 @@ const screens: Record<keyof Routes, string> = {
   Activity: 'activity',
   Notifications: 'notifications',
   Profile: 'profile',
+  Dashboard: 'driver',
+  Vehicles: 'driver/vehicles',
+  VehicleEditor: 'driver/vehicle',
+  DriverTrips: 'driver/trips',
+  DriverTrip: 'driver/trips/:id',
+  TripEditor: 'driver/trip',
+  SavedRoutes: 'driver/routes',
+  MatchingRequests: 'driver/requests',
+  Booking: 'bookings/:id',
+  Request: 'requests/:id',
+  Verification: 'verification',
+  ReviewQueue: 'review',
+  ChangePin: 'profile/pin',
 };
 
 /** Home lies under every link, so that Back always has somewhere to go. */

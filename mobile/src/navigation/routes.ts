@@ -26,6 +26,20 @@ export type Routes = {
   Activity: Strings<'tab'> | undefined;
   Notifications: undefined;
   Profile: undefined;
+  Dashboard: undefined;
+  Vehicles: undefined;
+  VehicleEditor: Strings<'id'> | undefined;
+  DriverTrips: undefined;
+  DriverTrip: { id: string };
+  TripEditor: Strings<'id'> | undefined;
+  SavedRoutes: undefined;
+  MatchingRequests: undefined;
+  Booking: { id: string };
+  Request: { id: string };
+  /** `need` is `licence` for someone who was about to drive. */
+  Verification: Strings<'need'> | undefined;
+  ReviewQueue: undefined;
+  ChangePin: undefined;
 };
 
 export type SignInRoutes = {

@@ -18,9 +18,36 @@ import { PersonHeading } from './PersonHeading';
 
 const WIDTH = 300;
 
-const ENTRIES = [
-  { route: 'Profile', icon: 'person-outline', shown: () => true },
-] as const satisfies { route: string; icon: IconName; shown: (user?: User) => boolean }[];
+interface Entry {
+  route:
+    | 'Search'
+    | 'Dashboard'
+    | 'Activity'
+    | 'Notifications'
+    | 'Verification'
+    | 'ReviewQueue'
+    | 'Profile';
+  icon: IconName;
+  onlyFor?: (user: User) => boolean;
+}
+
+const ENTRIES: Entry[] = [
+  { route: 'Search', icon: 'search-outline', onlyFor: (user) => user.activeRole === 'driver' },
+  {
+    route: 'Dashboard',
+    icon: 'speedometer-outline',
+    onlyFor: (user) => user.activeRole === 'passenger' && user.roles.includes('driver'),
+  },
+  { route: 'Activity', icon: 'ticket-outline' },
+  { route: 'Notifications', icon: 'notifications-outline' },
+  { route: 'Verification', icon: 'shield-checkmark-outline' },
+  {
+    route: 'ReviewQueue',
+    icon: 'file-tray-full-outline',
+    onlyFor: (user) => user.roles.includes('reviewer'),
+  },
+  { route: 'Profile', icon: 'person-outline' },
+];
 
 export function Drawer({ onClose }: { onClose: () => void }): ReactNode {
   const t = useMenuText();
@@ -49,7 +76,7 @@ export function Drawer({ onClose }: { onClose: () => void }): ReactNode {
           </Row>
           {user && <PersonHeading user={user} />}
           <Stack gap="sm">
-            {ENTRIES.filter(({ shown }) => (shown as (user?: User) => boolean)(user)).map(
+            {ENTRIES.filter(({ onlyFor }) => !onlyFor || (user && onlyFor(user))).map(
               ({ route, icon }) => (
                 <ListRow
                   key={route}

@@ -1,0 +1,30 @@
+import { mayBook, mayDrive } from '@sekka/contract';
+import { ApiError } from '../common/api-error.js';
+import type { Work } from '../database/database.js';
+import { PREPARED } from '../database/postgres.js';
+import { Prisma, type User } from '../generated/client.js';
+import { licenceDay } from './user.view.js';
+
+const USER_COLUMNS = Object.values(Prisma.UserScalarFieldEnum).map((column) => `"${column}"`);
+const HOLD_USER = `${PREPARED}
+  SELECT ${USER_COLUMNS.join()} FROM users WHERE id = $1::uuid AND "deletedAt" IS NULL FOR KEY SHARE`;
+
+/**
+ * The caller's account, which cannot be deleted until the transaction ends. A write that adds
+ * something of theirs starts here, so that a deletion either sees it or has already refused it.
+ */
+export async function holdAccount({ tx }: Work, userId: string): Promise<User> {
+  const [user] = await tx.$queryRawUnsafe<User[]>(HOLD_USER, userId);
+  if (!user) throw new ApiError('unauthenticated');
+  return user;
+}
+
+export function requireMayBook(user: User): void {
+  if (!mayBook(user)) throw new ApiError('verification_required');
+}
+
+export function requireMayDrive(user: User, travelDay: string): void {
+  if (!mayDrive({ ...user, licenceExpiresOn: licenceDay(user) }, travelDay)) {
+    throw new ApiError('verification_required');
+  }
+}

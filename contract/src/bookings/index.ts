@@ -1,0 +1,2 @@
+export const bookingProblems = {};
+export type BookingEvent = never;

@@ -1,0 +1,2 @@
+export const requestProblems = {};
+export type RequestEvent = never;
