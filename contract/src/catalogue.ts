@@ -1,6 +1,7 @@
 import { authProblems } from './auth/index.js';
 import { type BookingEvent, bookingProblems } from './bookings/index.js';
 import { coreProblems, type Language } from './core/index.js';
+import { fileProblems } from './files/index.js';
 import { fleetProblems } from './fleet/index.js';
 import type { NotificationEvent } from './notifications/index.js';
 import { publishingProblems } from './publishing/index.js';
@@ -15,6 +16,7 @@ export const PROBLEMS = {
   ...regionProblems,
   ...authProblems,
   ...searchProblems,
+  ...fileProblems,
   ...verificationProblems,
   ...fleetProblems,
   ...publishingProblems,

@@ -8,9 +8,12 @@ CREATE TABLE files (
   key uuid PRIMARY KEY,
   "ownerId" uuid NOT NULL REFERENCES users,
   purpose "FilePurpose" NOT NULL,
-  "createdAt" timestamptz(3) NOT NULL
+  "createdAt" timestamptz(3) NOT NULL,
+  -- When it is erased unless something uses it. Null once it has been found in use.
+  "sweepAt" timestamptz(3)
 );
 CREATE INDEX files_by_owner ON files ("ownerId");
+CREATE INDEX files_to_sweep ON files ("sweepAt") WHERE "sweepAt" IS NOT NULL;
 
 CREATE TABLE documents (
   id uuid PRIMARY KEY,

@@ -20,6 +20,8 @@ model StoredFile {
   ownerId   String      @db.Uuid
   purpose   FilePurpose
   createdAt DateTime    @db.Timestamptz(3)
+  /// When it is erased unless something uses it. Null once it has been found in use.
+  sweepAt   DateTime?   @db.Timestamptz(3)
 
   @@map("files")
 }

@@ -8,6 +8,7 @@ import {
 } from '@sekka/contract';
 import { Route } from '../common/route.js';
 import { RateLimits } from '../limits/rate-limits.js';
+import { PushChannel } from '../notifications/push-channel.js';
 import { presentUser } from '../users/user.view.js';
 import { AuthService } from './auth.service.js';
 import { type Caller, CurrentCaller } from './caller.js';
@@ -19,6 +20,7 @@ export class AuthController {
     private readonly auth: AuthService,
     private readonly pins: Pins,
     private readonly limits: RateLimits,
+    private readonly push: PushChannel,
   ) {}
 
   @Route(authApi.requestCode)
@@ -65,6 +67,6 @@ export class AuthController {
     @CurrentCaller() caller: Caller,
     @Body({ schema: authApi.registerDevice.body }) body: BodyOf<typeof authApi.registerDevice>,
   ): Promise<void> {
-    return this.auth.registerDevice(caller, body);
+    return this.push.register(caller, body);
   }
 }

@@ -44,15 +44,4 @@ export class AuthService {
   signOut({ sessionId }: Caller): Promise<void> {
     return this.db.transact((work) => this.sessions.end(work, { id: sessionId }));
   }
-
-  async registerDevice(
-    { sessionId, user }: Caller,
-    device: BodyOf<typeof authApi.registerDevice>,
-  ): Promise<void> {
-    await this.db.client.device.upsert({
-      where: { sessionId },
-      create: { sessionId, userId: user.id, ...device },
-      update: device,
-    });
-  }
 }

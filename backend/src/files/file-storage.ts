@@ -1,4 +1,4 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 /** Where the bytes of files are kept. Names are the server's own, never a user's text. */
@@ -6,6 +6,8 @@ export abstract class FileStorage {
   abstract write(name: string, bytes: Buffer): Promise<void>;
   /** Null when nothing has that name. */
   abstract read(name: string): Promise<Buffer | null>;
+  /** Does nothing when nothing has that name. */
+  abstract remove(name: string): Promise<void>;
 }
 
 export class LocalFileStorage implements FileStorage {
@@ -23,5 +25,9 @@ export class LocalFileStorage implements FileStorage {
       if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
       throw error;
     }
+  }
+
+  remove(name: string): Promise<void> {
+    return rm(join(this.folder, name), { force: true });
   }
 }

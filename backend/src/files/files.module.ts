@@ -4,11 +4,13 @@ import { SETTINGS, type Settings } from '../settings/settings.js';
 import { FileStorage, LocalFileStorage } from './file-storage.js';
 import { FilesController } from './files.controller.js';
 import { Images } from './images.js';
+import { UnusedFiles } from './unused-files.js';
 
 @Module({
   controllers: [FilesController],
   providers: [
     Images,
+    UnusedFiles,
     {
       provide: FileStorage,
       inject: [SETTINGS],

@@ -1,53 +1,111 @@
 import { Injectable } from '@nestjs/common';
-import { IMAGE_SIZES, type ImageSize } from '@sekka/contract';
+import { DAY_MS, id, IMAGE_SIZES, type ImageSize } from '@sekka/contract';
+import { ApiError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
-import type { Work } from '../database/database.js';
+import { Database, type Work } from '../database/database.js';
 import type { StoredFile } from '../generated/client.js';
+import { holdAccount } from '../users/standing.js';
 import { FileStorage } from './file-storage.js';
+import { type PreparedImage, prepareImage } from './prepare-image.js';
 
-const LONGEST_SIDE: Record<ImageSize, number> = { full: 2000, thumb: 480 };
+const UNUSED_KEPT_MS = DAY_MS;
+export const ERASE_BATCH = 100;
 
-export type PreparedImage = Record<ImageSize, Buffer>;
+type About = Pick<StoredFile, 'ownerId' | 'purpose'>;
 
 @Injectable()
 export class Images {
   constructor(
+    private readonly db: Database,
     private readonly storage: FileStorage,
     private readonly clock: Clock,
   ) {}
 
-  /** Upright JPEGs with no metadata. This is the slow step, so it comes before a transaction. */
-  async prepare(source: Buffer): Promise<PreparedImage> {
-    // Loaded on first use: a server that only searches never pays for its memory.
-    const { default: sharp } = await import('sharp');
-    const within = (side: number): Promise<Buffer> =>
-      sharp(source, { autoOrient: true })
-        .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-        .flatten({ background: 'white' })
-        .jpeg({ quality: 85 })
-        .toBuffer();
-    const [full, thumb] = await Promise.all([
-      within(LONGEST_SIDE.full),
-      within(LONGEST_SIDE.thumb),
-    ]);
-    return { full, thumb };
+  /** For the server's own drawings. What a person sends goes through `readUpload`. */
+  prepare(source: Buffer): Promise<PreparedImage> {
+    return prepareImage(source);
   }
 
-  /** Gives the new key. The bytes are on disk before the commit, so no record lacks its file. */
-  async store(
-    { tx }: Work,
-    image: PreparedImage,
-    about: Pick<StoredFile, 'ownerId' | 'purpose'>,
-  ): Promise<string> {
-    const { key } = await tx.storedFile.create({ data: { ...about, createdAt: this.clock.now() } });
-    await Promise.all(
-      IMAGE_SIZES.map((size) => this.storage.write(nameOf(key, size), image[size])),
-    );
+  /** Stores one of the server's own drawings as part of a larger change, and gives its key. */
+  async store(work: Work, image: PreparedImage, about: About): Promise<string> {
+    const key = await this.record(work, about);
+    await this.write(key, image);
     return key;
+  }
+
+  /**
+   * Stores an upload, with `use` in the same transaction as its bytes. The record is committed
+   * first, so that after a failure or a crash the sweep still knows of the bytes.
+   */
+  async receive<Result>(
+    image: PreparedImage,
+    about: About,
+    use: (work: Work, key: string) => Promise<Result>,
+  ): Promise<Result> {
+    const key = await this.db.transact((work) => this.record(work, about));
+    return this.db.transact(async (work) => {
+      await holdAccount(work, about.ownerId);
+      await this.write(key, image);
+      return use(work, key);
+    });
   }
 
   read(key: string, size: ImageSize): Promise<Buffer | null> {
     return this.storage.read(nameOf(key, size));
+  }
+
+  /** 422 at `field` unless every key is a photo of this person's. Holds them against the sweep. */
+  async requirePhotos({ tx }: Work, ownerId: string, keys: string[], field: string): Promise<void> {
+    // A key is kept as text beside a vehicle, so only its exact spelling will do.
+    const wellFormed = keys.filter((key) => id.safeParse(key).data === key);
+    const held = await tx.$queryRaw<unknown[]>`
+      SELECT key FROM files
+      WHERE key = ANY(${wellFormed}::uuid[]) AND "ownerId" = ${ownerId}::uuid AND purpose = 'photo'
+      FOR KEY SHARE`;
+    if (held.length < new Set(keys).size) throw ApiError.atFields({ [field]: 'unknown_photo' });
+  }
+
+  /** For files that a record no longer names: the next sweep erases those that nothing else uses. */
+  async release({ tx }: Work, keys: string[]): Promise<void> {
+    await tx.storedFile.updateMany({
+      where: { key: { in: keys } },
+      data: { sweepAt: this.clock.now() },
+    });
+  }
+
+  /** Safe to repeat. The person's documents must have been removed first. */
+  async eraseOwnedBy(ownerId: string): Promise<void> {
+    const eraseBatch = async (work: Work): Promise<boolean> => {
+      const rows = await work.tx.$queryRaw<{ key: string }[]>`
+        SELECT key FROM files WHERE "ownerId" = ${ownerId}::uuid
+        ORDER BY key LIMIT ${ERASE_BATCH} FOR UPDATE`;
+      await this.erase(
+        work,
+        rows.map(({ key }) => key),
+      );
+      return rows.length > 0;
+    };
+    while (await this.db.transact(eraseBatch));
+  }
+
+  /** The bytes go before the commit, so a failure leaves a record by which to try again. */
+  async erase({ tx }: Work, keys: string[]): Promise<void> {
+    await tx.storedFile.deleteMany({ where: { key: { in: keys } } });
+    const names = keys.flatMap((key) => IMAGE_SIZES.map((size) => nameOf(key, size)));
+    await Promise.all(names.map((name) => this.storage.remove(name)));
+  }
+
+  private async record({ tx }: Work, about: About): Promise<string> {
+    const createdAt = this.clock.now();
+    const sweepAt = new Date(createdAt.getTime() + UNUSED_KEPT_MS);
+    const { key } = await tx.storedFile.create({ data: { ...about, createdAt, sweepAt } });
+    return key;
+  }
+
+  private async write(key: string, image: PreparedImage): Promise<void> {
+    await Promise.all(
+      IMAGE_SIZES.map((size) => this.storage.write(nameOf(key, size), image[size])),
+    );
   }
 }
 
