@@ -18,7 +18,9 @@ CREATE TABLE bookings (
   "originCity" text NOT NULL,
   "destCity" text NOT NULL,
   "boardAt" timestamptz(3) NOT NULL,
+  "boardEstimated" boolean NOT NULL DEFAULT false,
   "alightAt" timestamptz(3),
+  "alightEstimated" boolean NOT NULL DEFAULT false,
   "departAt" timestamptz(3) NOT NULL,
   "meetingPoint" text,
   vehicle jsonb NOT NULL,
@@ -32,7 +34,11 @@ CREATE TABLE bookings (
   CHECK ("passengerId" <> "driverId"),
   UNIQUE ("passengerId", "idempotencyKey")
 );
-CREATE INDEX bookings_by_passenger ON bookings ("passengerId", "boardAt", id);
-CREATE INDEX bookings_by_driver ON bookings ("driverId", "boardAt", id);
-CREATE INDEX bookings_by_trip ON bookings ("tripId");
-CREATE INDEX bookings_due ON bookings ("dueAt") WHERE status IN ('pending', 'confirmed');
+CREATE INDEX bookings_by_passenger
+  ON bookings ("passengerId", (status IN ('pending', 'confirmed')), "boardAt", id);
+CREATE INDEX bookings_by_driver
+  ON bookings ("driverId", (status IN ('pending', 'confirmed')), "boardAt", id);
+CREATE INDEX bookings_by_trip ON bookings ("tripId", "createdAt", id);
+CREATE INDEX bookings_to_answer ON bookings ("driverId", "dueAt") WHERE status = 'pending';
+CREATE INDEX bookings_to_expire ON bookings ("dueAt") WHERE status = 'pending';
+CREATE INDEX bookings_to_complete ON bookings ("dueAt") WHERE status = 'confirmed';

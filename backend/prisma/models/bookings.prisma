@@ -24,7 +24,9 @@ model Booking {
   originCity     String
   destCity       String
   boardAt        DateTime      @db.Timestamptz(3)
+  boardEstimated Boolean @default(false)
   alightAt       DateTime?     @db.Timestamptz(3)
+  alightEstimated Boolean @default(false)
   departAt       DateTime      @db.Timestamptz(3)
   meetingPoint   String?
   vehicle        Json

@@ -60,6 +60,33 @@ const SAVE_SEATS = `${PREPARED}
   UPDATE trip_legs SET "seatsLeft" = ${SEATS_LEFT}, "wholeCents" = ${WHOLE_CENTS}
   FROM t WHERE "tripId" = $1::uuid`;
 
+const FREE_SEATS = `
+  WITH t AS (
+    UPDATE trips SET "seatsBooked" = "seatsBooked" - freed.seats,
+      status = CASE status WHEN 'full' THEN 'published' ELSE status END
+    FROM (
+      SELECT "tripId", sum(seats) AS seats
+      FROM unnest($1::uuid[], $2::int[]) held ("tripId", seats) GROUP BY "tripId"
+    ) freed
+    WHERE id = freed."tripId"
+    RETURNING id, status, version, "seatsOffered", "seatsBooked", "seatPrice", "wholePrice"
+  ), legs AS (
+    UPDATE trip_legs SET "seatsLeft" = ${SEATS_LEFT}, "wholeCents" = ${WHOLE_CENTS}
+    FROM t WHERE "tripId" = t.id AND "tripId" = ANY($1::uuid[])
+  )
+  SELECT * FROM t`;
+
+/** What a trip's watchers are told. */
+export type TripState = Pick<
+  Trip,
+  'id' | 'status' | 'version' | 'seatsOffered' | 'seatsBooked' | 'seatPrice' | 'wholePrice'
+>;
+
+export interface HeldSeats {
+  tripId: string;
+  seats: number;
+}
+
 /** Writes the search rows of trips that have none. A trip that is not on sale gets none. */
 export async function addSearchRows({ tx }: Pick<Work, 'tx'>, tripIds: string[]): Promise<void> {
   await tx.$executeRawUnsafe(ADD_ROWS, tripIds);
@@ -73,4 +100,13 @@ export async function rebuildSearchRows(work: Work, tripIds: string[]): Promise<
 /** Stores a trip's booked seats and status, and its search rows with them, in one round trip. */
 export async function saveSeats({ tx }: Work, trip: Trip): Promise<void> {
   await tx.$executeRawUnsafe(SAVE_SEATS, trip.id, trip.seatsBooked, trip.status);
+}
+
+export function freeSeats({ tx }: Work, held: HeldSeats[]): Promise<TripState[]> {
+  const tripIds = held.map(({ tripId }) => tripId);
+  return tx.$queryRawUnsafe(
+    FREE_SEATS,
+    tripIds,
+    held.map(({ seats }) => seats),
+  );
 }

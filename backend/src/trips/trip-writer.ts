@@ -6,7 +6,14 @@ import { PREPARED } from '../database/postgres.js';
 import { Prisma, type Trip } from '../generated/client.js';
 import { Events } from '../realtime/events.js';
 import { RegionService } from '../region/region.service.js';
-import { addSearchRows, rebuildSearchRows, saveSeats } from './search-rows.js';
+import {
+  addSearchRows,
+  freeSeats,
+  type HeldSeats,
+  rebuildSearchRows,
+  saveSeats,
+  type TripState,
+} from './search-rows.js';
 import { completeTimes } from './timetable.js';
 
 /** What a driver sets. Cities are ids; a stop's time is null where it is to be estimated. */
@@ -29,6 +36,8 @@ export interface NewTrip extends TripTerms {
   id?: string;
   driverId: string;
   status: 'draft' | 'published';
+  /** For a trip that is stored together with its bookings. */
+  seatsBooked?: number;
 }
 
 type Schedule = Pick<Trip, 'stopTimes' | 'stopEstimated' | 'travelDay'>;
@@ -91,6 +100,12 @@ export class TripWriter {
     return [moved];
   }
 
+  /** Gives seats back to any number of locked trips, reopening the full ones. */
+  async releaseSeats(work: Work, held: HeldSeats[]): Promise<void> {
+    if (held.length === 0) return;
+    for (const trip of await freeSeats(work, held)) this.announce(work, trip);
+  }
+
   /** After a change to a vehicle, which is one of the terms of its coming trips. */
   async vehicleChanged(work: Work, vehicleId: string): Promise<void> {
     const ids = await this.lockComing(work, { vehicleId });
@@ -124,7 +139,7 @@ export class TripWriter {
     return changed;
   }
 
-  private announce(work: Work, trip: Trip): void {
+  private announce(work: Work, trip: TripState): void {
     if (trip.status === 'draft') return;
     this.events.toTripWatchers(work, trip.id, {
       type: 'trip.updated',

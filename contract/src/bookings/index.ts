@@ -1,2 +1,3 @@
-export const bookingProblems = {};
-export type BookingEvent = never;
+export * from './api.js';
+export * from './booking.js';
+export * from './rules.js';
