@@ -27,13 +27,16 @@ CREATE TABLE trip_requests (
   CHECK ("endsAt" <= "departAt")
 );
 CREATE INDEX requests_by_passenger ON trip_requests ("passengerId", "createdAt", id);
-CREATE INDEX requests_by_route ON trip_requests ("originCity", "destCity", "departAt") WHERE status = 'open';
+CREATE INDEX requests_open_by_passenger ON trip_requests ("passengerId") WHERE status = 'open';
+CREATE INDEX requests_by_route ON trip_requests ("originCity", "destCity", "departAt", id) WHERE status = 'open';
 CREATE INDEX requests_to_expire ON trip_requests ("expiresAt") WHERE status = 'open';
 CREATE INDEX requests_to_close ON trip_requests ("endsAt") WHERE status = 'open' AND NOT "closeAnnounced";
 
 CREATE TABLE offers (
   id uuid PRIMARY KEY,
   "requestId" uuid NOT NULL REFERENCES trip_requests,
+  -- The request's, so that the offers a person has received can be paged on one index.
+  "passengerId" uuid NOT NULL,
   "driverId" uuid NOT NULL REFERENCES users,
   "vehicleId" uuid NOT NULL REFERENCES vehicles,
   price numeric(12, 2) NOT NULL CHECK (price >= 1),
@@ -41,10 +44,13 @@ CREATE TABLE offers (
   status "OfferStatus" NOT NULL DEFAULT 'active',
   version integer NOT NULL DEFAULT 1,
   "createdAt" timestamptz(3) NOT NULL,
-  "updatedAt" timestamptz(3) NOT NULL
+  "updatedAt" timestamptz(3) NOT NULL,
+  CHECK ("passengerId" <> "driverId"),
+  -- Offering again after a withdrawal revives the same row.
+  UNIQUE ("requestId", "driverId")
 );
-CREATE UNIQUE INDEX offers_one_active ON offers ("requestId", "driverId") WHERE status = 'active';
 CREATE UNIQUE INDEX offers_one_accepted ON offers ("requestId") WHERE status = 'accepted';
 CREATE INDEX offers_by_request ON offers ("requestId", price);
+CREATE INDEX offers_by_passenger ON offers ("passengerId", "createdAt", id);
 CREATE INDEX offers_by_driver ON offers ("driverId", "createdAt", id);
 CREATE INDEX offers_by_vehicle ON offers ("vehicleId");

@@ -43,21 +43,24 @@ model TripRequest {
 }
 
 model Offer {
-  id        String      @id @default(uuid(7)) @db.Uuid
-  requestId String      @db.Uuid
-  driverId  String      @db.Uuid
-  vehicleId String      @db.Uuid
-  price     Decimal     @db.Decimal(12, 2)
-  message   String      @default("")
-  status    OfferStatus @default(active)
-  version   Int         @default(1)
-  createdAt DateTime    @db.Timestamptz(3)
-  updatedAt DateTime    @db.Timestamptz(3)
+  id          String      @id @default(uuid(7)) @db.Uuid
+  requestId   String      @db.Uuid
+  /// The request's, so that the offers a person has received can be paged on one index.
+  passengerId String      @db.Uuid
+  driverId    String      @db.Uuid
+  vehicleId   String      @db.Uuid
+  price       Decimal     @db.Decimal(12, 2)
+  message     String      @default("")
+  status      OfferStatus @default(active)
+  version     Int         @default(1)
+  createdAt   DateTime    @db.Timestamptz(3)
+  updatedAt   DateTime    @db.Timestamptz(3)
 
   request TripRequest @relation(fields: [requestId], references: [id])
   driver  User        @relation(fields: [driverId], references: [id])
   vehicle Vehicle     @relation(fields: [vehicleId], references: [id])
   booking Booking?
 
+  @@unique([requestId, driverId])
   @@map("offers")
 }

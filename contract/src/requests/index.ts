@@ -1,2 +1,4 @@
-export const requestProblems = {};
-export type RequestEvent = never;
+export * from './api.js';
+export * from './problems.js';
+export * from './records.js';
+export * from './rules.js';
