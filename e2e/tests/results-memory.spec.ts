@@ -168,6 +168,7 @@ test('seats, prices and cancellations arrive live, and no card moves', async ({ 
   await live(server, mona).cancel();
   await expect(card(app, 'Mona')).toContainText(app.say('Cancelled', 'أُلغيت'));
   await expect(app.text('1 trip, EGP 120 a seat', 'رحلة واحدة، 120 ج.م للمقعد')).toBeVisible();
+  await expect(app.role('checkbox', 'Van 1', 'ميكروباص 1')).toBeVisible();
   expect(await places()).toEqual(before);
   await card(app, 'Hany').getByRole('checkbox').click();
   await app.check('results-live');

@@ -20,6 +20,13 @@ export class SearchController {
     return this.searches.search(query);
   }
 
+  @Route(searchApi.page)
+  page(
+    @Query({ schema: searchApi.page.query }) query: QueryOf<Api['page']>,
+  ): Promise<ReplyOf<Api['page']>> {
+    return this.searches.page(query);
+  }
+
   @Route(searchApi.calendar)
   async calendar(
     @Query({ schema: searchApi.calendar.query }) query: QueryOf<Api['calendar']>,

@@ -3,11 +3,13 @@ import {
   type CalendarDay,
   hasRoomFor,
   type NearbyAlternative,
+  type Page,
   type QueryOf,
   type searchApi,
   type SearchQuery,
   type SearchResults,
   SORTS,
+  type TripCard,
   type TripDetail,
 } from '@sekka/contract';
 import { found } from '../common/api-error.js';
@@ -16,7 +18,7 @@ import { RegionService } from '../region/region.service.js';
 import { dayIn, dayNumber, dayOfNumber } from '../region/zone.js';
 import { presentCalls, presentCard, statusAt, type TripFacts } from '../trips/trip.view.js';
 import { AlternativesService } from './alternatives.service.js';
-import { oneDay, readCriteria, readEnds, readZone } from './criteria.js';
+import { type Criteria, oneDay, readCriteria, readEnds, readZone } from './criteria.js';
 import { type FacetRow, facetsSql, presentFacets } from './facets.js';
 import { legs, passes, presentTally, rowsOf, SHAPES, TALLY, type TallyRow } from './legs.sql.js';
 import { nextCursor, type PageRow, pageSql, pageValues, tripSql } from './page.js';
@@ -29,6 +31,12 @@ const SEARCH = recordOf(SHAPES, (shape) =>
     statement<FacetRow & { page: PageRow[] }>(
       `SELECT facets.*, ${pageSql(shape, sort)} AS page FROM (${facetsSql(shape)}) facets`,
     ),
+  ),
+);
+
+const PAGE = recordOf(SHAPES, (shape) =>
+  recordOf(SORTS, (sort) =>
+    statement<{ page: PageRow[] }>(`SELECT ${pageSql(shape, sort)} AS page`),
   ),
 );
 
@@ -55,15 +63,18 @@ export class SearchService {
     const criteria = readCriteria(query, oneDay(query.date), this.regions, this.clock.now());
     const values = { ...criteria.values, ...pageValues(query) };
     const row = await SEARCH[criteria.shape][query.sort](this.reader, values);
-    const ride = { ...criteria.ends, seats: query.seats, private: query.private };
     return {
-      items: row.page
-        .slice(0, query.limit)
-        .map(({ trip }) => presentCard(trip, ride, this.regions)),
-      nextCursor: nextCursor(row.page, query),
+      ...this.presentPage(row.page, criteria, query),
       ...presentFacets(row),
       alternatives: row.total === 0 ? await this.alternatives.forEmpty(criteria) : undefined,
     };
+  }
+
+  async page(query: SearchQuery): Promise<Page<TripCard>> {
+    const criteria = readCriteria(query, oneDay(query.date), this.regions, this.clock.now());
+    const values = { ...criteria.values, ...pageValues(query) };
+    const { page } = await PAGE[criteria.shape][query.sort](this.reader, values);
+    return this.presentPage(page, criteria, query);
   }
 
   async calendar(query: QueryOf<typeof searchApi.calendar>): Promise<CalendarDay[]> {
@@ -94,6 +105,14 @@ export class SearchService {
       calls: presentCalls(trip, this.regions),
       seatsBooked: trip.seatsBooked,
       bookable: row.listed && status === 'published' && hasRoomFor(card, ride),
+    };
+  }
+
+  private presentPage(rows: PageRow[], { ends }: Criteria, query: SearchQuery): Page<TripCard> {
+    const ride = { ...ends, seats: query.seats, private: query.private };
+    return {
+      items: rows.slice(0, query.limit).map(({ trip }) => presentCard(trip, ride, this.regions)),
+      nextCursor: nextCursor(rows, query),
     };
   }
 }

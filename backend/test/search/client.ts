@@ -5,12 +5,18 @@ export async function ask(server, path: string, query = {}) {
   return (await server.api().get(`/trips${path}?${search}`).expect(200)).body;
 }
 
-/** Every page of a search. `between` runs before each page after the first. */
+/** Every page of a search, which the uncounted endpoint must agree with. `between` runs before each page after the first. */
 export async function allPages(server, query, between = async () => {}) {
   const pages = [await ask(server, '', query)];
   while (pages.at(-1).nextCursor !== null) {
     await between();
-    pages.push(await ask(server, '', { ...query, cursor: pages.at(-1).nextCursor }));
+    const next = { ...query, cursor: pages.at(-1).nextCursor };
+    const page = await ask(server, '', next);
+    expect(await ask(server, '/page', next)).toEqual({
+      items: page.items,
+      nextCursor: page.nextCursor,
+    });
+    pages.push(page);
   }
   return pages;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import type { Endpoint } from '../core/index.js';
+import { type Endpoint, pageOf } from '../core/index.js';
 import { cityInput } from '../region/index.js';
-import { tripDetail } from '../trips/index.js';
+import { tripCard, tripDetail } from '../trips/index.js';
 import { calendarQuery, datedQuery, rideQuery, searchQuery } from './query.js';
 import { calendarDay, nearbyAlternative, popularRoute, searchResults } from './results.js';
 
@@ -13,6 +13,14 @@ export const searchApi = {
     access: 'anyone',
     query: searchQuery,
     reply: searchResults,
+  },
+  page: {
+    method: 'GET',
+    path: '/trips/page',
+    summary: 'A page of the same search, without counting the rest',
+    access: 'anyone',
+    query: searchQuery,
+    reply: pageOf(tripCard),
   },
   calendar: {
     method: 'GET',

@@ -70,7 +70,7 @@ async function catchUp(added: Map<string, Watch>): Promise<void> {
   for (const { query, input, pages } of allCachedTrips()) {
     for (const { cursor, items } of query.isActive() ? pages : []) {
       if (!items.some(({ id }) => unheard(id))) continue;
-      learn((await call(searchApi.search, { query: { ...input, cursor } })).items);
+      learn((await call(searchApi.page, { query: { ...input, cursor } })).items);
     }
   }
   // What is left is in no list, or has dropped out of its page.

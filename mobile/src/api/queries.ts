@@ -18,6 +18,8 @@ export interface ReadOptions {
   keepPrevious?: boolean;
   /** False keeps it off the device's storage. */
   saved?: boolean;
+  /** A cheaper endpoint for the pages after the first, which then carry the first one's totals. */
+  laterPages?: Endpoint;
 }
 
 /** Each set of arguments has an entry of its own, so a slow reply never overwrites a newer one. */
@@ -29,7 +31,7 @@ function pagedKeyOf<E extends Endpoint>(endpoint: E, args: Args<E>): QueryKey {
   return [...keyOf(endpoint, args), 'pages'];
 }
 
-function settings({ keepPrevious, saved, ...rest }: ReadOptions): object {
+function settings({ keepPrevious, saved, laterPages, ...rest }: ReadOptions): object {
   return { ...rest, meta: { saved }, placeholderData: keepPrevious ? keepPreviousData : undefined };
 }
 
@@ -54,12 +56,21 @@ interface Paging<Reply> {
   getNextPageParam(last: Reply): string | null;
 }
 
-function paging<E extends Endpoint>(endpoint: E, args: Args<E>): Paging<ReplyOf<E>> {
+function paging<E extends Endpoint>(
+  endpoint: E,
+  args: Args<E>,
+  laterPages?: Endpoint,
+): Paging<ReplyOf<E>> {
   const { query } = args as { query?: object };
+  const queryKey = pagedKeyOf(endpoint, args);
   return {
-    queryKey: pagedKeyOf(endpoint, args),
-    queryFn: ({ pageParam: cursor, signal }) =>
-      call(endpoint, { ...args, query: { ...query, cursor } }, { signal }),
+    queryKey,
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const paged = { ...args, query: { ...query, cursor } };
+      if (cursor === undefined || !laterPages) return call(endpoint, paged, { signal });
+      const first = queryClient.getQueryData<InfiniteData<object>>(queryKey)?.pages[0];
+      return Object.assign({}, first, await call(laterPages, paged, { signal })) as ReplyOf<E>;
+    },
     initialPageParam: undefined,
     getNextPageParam: (last) => (last as unknown as Page<unknown>).nextCursor,
   };
@@ -71,7 +82,7 @@ export function useApiPages<E extends Endpoint>(
   args: Args<E>,
   options: ReadOptions = {},
 ): PagedResult<ReplyOf<E>> {
-  return useInfiniteQuery({ ...paging(endpoint, args), ...settings(options) });
+  return useInfiniteQuery({ ...paging(endpoint, args, options.laterPages), ...settings(options) });
 }
 
 export function prefetchPages<E extends Endpoint>(endpoint: E, args: Args<E>): Promise<void> {

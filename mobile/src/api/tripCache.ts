@@ -1,12 +1,8 @@
-import {
-  type Extremes,
-  type SearchInput,
-  searchApi,
-  type SearchResults,
-  type TripCard,
-} from '@sekka/contract';
+import { type SearchInput, searchApi, type SearchResults, type TripCard } from '@sekka/contract';
 import type { InfiniteData, Query } from '@tanstack/react-query';
 import { queryClient } from './queryClient';
+
+export type Totals = Pick<SearchResults, 'total' | 'facets' | 'extremes'>;
 
 type Pages = InfiniteData<SearchResults, string | undefined>;
 
@@ -19,7 +15,7 @@ export interface CachedTrips {
   /** None for a single trip. */
   pages: { cursor: string | undefined; items: TripCard[] }[];
   changeCards(change: (card: TripCard) => TripCard): void;
-  setExtremes(extremes: Extremes): void;
+  setTotals(totals: Totals): void;
 }
 
 function changePages(query: Query, change: (page: SearchResults) => SearchResults): void {
@@ -39,7 +35,7 @@ export function cachedTripsOf(query: Query): CachedTrips | null {
       cards: [query.state.data as TripCard],
       pages: [],
       changeCards: (change) => query.setState({ data: change(query.state.data as TripCard) }),
-      setExtremes: () => undefined,
+      setTotals: () => undefined,
     };
   }
   if (path !== searchApi.search.path) return null;
@@ -58,7 +54,7 @@ export function cachedTripsOf(query: Query): CachedTrips | null {
     pages,
     changeCards: (change) =>
       changePages(query, (page) => ({ ...page, items: page.items.map(change) })),
-    setExtremes: (extremes) => changePages(query, (page) => ({ ...page, extremes })),
+    setTotals: (totals) => changePages(query, (page) => ({ ...page, ...totals })),
   };
 }
 

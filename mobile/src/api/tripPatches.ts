@@ -43,20 +43,20 @@ function isNews(card: TripCard, state: TripState): boolean {
 
 const latestAsk = new WeakMap<Query, object>();
 
-/** Cheapest and fastest are judged over all results, which only the server has. */
-async function renewExtremes(cached: CachedTrips): Promise<void> {
+/** Counts, cheapest and fastest are judged over all results, which only the server has. */
+async function renewTotals(cached: CachedTrips): Promise<void> {
   const { query, input, pages } = cached;
   if (pages.length === 0) return;
   if (!query.isActive()) return query.invalidate();
   const ask = {};
   latestAsk.set(query, ask);
-  const [{ extremes }] = await Promise.all([
+  const [{ total, facets, extremes }] = await Promise.all([
     call(searchApi.search, { query: { ...input, limit: 1 } }),
     refresh(searchApi.calendar),
   ]);
   // A page that is loading would bring the old figures back with it.
   if (query.state.fetchStatus === 'fetching') await Promise.allSettled([query.promise]);
-  if (latestAsk.get(query) === ask) cached.setExtremes(extremes);
+  if (latestAsk.get(query) === ask) cached.setTotals({ total, facets, extremes });
 }
 
 /** Writes seats, prices and status into the cards where they stand. */
@@ -75,7 +75,7 @@ export async function patchStates(
     rankingMoved ||= next.total !== card.total || isOpenTo(party, next) !== isOpenTo(party, card);
   }
   if (patched.size > 0) cached.changeCards((card) => patched.get(card.id) ?? card);
-  if (rankingMoved) await renewExtremes(cached);
+  if (rankingMoved) await renewTotals(cached);
 }
 
 /** Fetches a trip whose terms were edited, and puts it where its card stands. */
@@ -100,7 +100,7 @@ export async function renewTerms(cached: CachedTrips, stale: TripCard): Promise<
   cached.changeCards((card) =>
     card.id === fresh.id && card.version <= fresh.version ? fresh : card,
   );
-  await renewExtremes(cached);
+  await renewTotals(cached);
 }
 
 export function isOffRoute(error: unknown): boolean {

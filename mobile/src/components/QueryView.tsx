@@ -53,6 +53,16 @@ export function Staleness({ query }: { query: Query }): ReactNode {
   return <Notice tone="bad" text={t('refreshFailed', { ago })} action={retry} />;
 }
 
+/** For a call beside the main one, whose failure leaves the screen usable. */
+export function SideFailure({ query, text }: { query: Query; text: string }): ReactNode {
+  const t = useCommonText();
+  if (!useOnline() || !query.isError || query.data !== undefined) return null;
+  const retry = (
+    <Button label={t('retry')} kind="quiet" small onPress={() => void query.refetch()} />
+  );
+  return <Notice tone="bad" text={text} action={retry} />;
+}
+
 interface QueryViewProps<Data> {
   query: Query<Data>;
   skeleton?: ReactNode;

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useMemo, useRef } from 'react';
-import { ScrollView, StyleSheet, type View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/Button';
+import { SideFailure } from '../../../components/QueryView';
 import { Row } from '../../../components/Stack';
 import { useResultsText } from '../../../i18n/text/results';
 import { scrollToCentre } from '../../../platform/scrollToCentre';
@@ -13,13 +14,15 @@ import { cheapestDays, stripDays } from './stripDays';
 interface DateStripProps extends SearchProps {
   today: string;
   onMonth: () => void;
+  /** The list has no results either, and speaks for both. */
+  quiet: boolean;
 }
 
-export function DateStrip({ search, onChange, today, onMonth }: DateStripProps): ReactNode {
+export function DateStrip({ search, onChange, today, onMonth, quiet }: DateStripProps): ReactNode {
   const t = useResultsText();
   const chosen = search.date;
   const days = useMemo(() => stripDays(today, chosen), [today, chosen]);
-  const { byDay } = useMonthPrices(search, days);
+  const { byDay, query } = useMonthPrices(search, days);
   const cheapest = cheapestDays([...byDay.values()], chosen);
 
   const strip = useRef<ScrollView>(null);
@@ -31,42 +34,54 @@ export function DateStrip({ search, onChange, today, onMonth }: DateStripProps):
   useEffect(() => reveal(true), [chosen]);
 
   return (
-    <Row align="stretch" style={styles.bar}>
-      <ScrollView
-        ref={strip}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        onLayout={() => reveal(false)}
-        onContentSizeChange={() => reveal(false)}
-      >
-        <Row role="radiogroup" aria-label={t('travelDay')} align="stretch" style={styles.days}>
-          <AnyDayTile ref={chosen ? undefined : chosenTile} selected={!chosen} onPick={onChange} />
-          {days.map((day) => (
-            <DayTile
-              key={day}
-              ref={day === chosen ? chosenTile : undefined}
-              day={day}
-              today={today}
-              price={byDay.get(day)?.minPrice}
-              cheapest={cheapest.includes(day)}
-              selected={day === chosen}
+    <>
+      <Row align="stretch" style={styles.bar}>
+        <ScrollView
+          ref={strip}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          onLayout={() => reveal(false)}
+          onContentSizeChange={() => reveal(false)}
+        >
+          <Row role="radiogroup" aria-label={t('travelDay')} align="stretch" style={styles.days}>
+            <AnyDayTile
+              ref={chosen ? undefined : chosenTile}
+              selected={!chosen}
               onPick={onChange}
             />
-          ))}
-        </Row>
-      </ScrollView>
-      <IconButton
-        icon="calendar-outline"
-        label={t('month')}
-        onPress={onMonth}
-        style={styles.month}
-      />
-    </Row>
+            {days.map((day) => (
+              <DayTile
+                key={day}
+                ref={day === chosen ? chosenTile : undefined}
+                day={day}
+                today={today}
+                price={byDay.get(day)?.minPrice}
+                cheapest={cheapest.includes(day)}
+                selected={day === chosen}
+                onPick={onChange}
+              />
+            ))}
+          </Row>
+        </ScrollView>
+        <IconButton
+          icon="calendar-outline"
+          label={t('month')}
+          onPress={onMonth}
+          style={styles.month}
+        />
+      </Row>
+      {query?.isError && !quiet && (
+        <View style={styles.failure}>
+          <SideFailure query={query} text={t('pricesFailed')} />
+        </View>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { paddingEnd: space.gutter },
   days: { paddingStart: space.gutter, gap: 6 },
+  failure: { paddingHorizontal: space.gutter, paddingTop: space.sm },
   month: { height: 'auto', borderRadius: radii.field },
 });

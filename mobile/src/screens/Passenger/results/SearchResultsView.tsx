@@ -54,7 +54,12 @@ export function SearchResultsView({ search, onChange }: SearchProps): ReactNode 
         />
       }
     >
-      <DateStrip {...searching} today={dayOf(now)} onMonth={() => setSheet('month')} />
+      <DateStrip
+        {...searching}
+        today={dayOf(now)}
+        quiet={!results.first}
+        onMonth={() => setSheet('month')}
+      />
       <QuickFilters
         {...searching}
         facets={results.totals?.facets}

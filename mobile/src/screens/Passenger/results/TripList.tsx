@@ -4,16 +4,15 @@ import { Button } from '../../../components/Button';
 import { AppText } from '../../../components/AppText';
 import { PagedList } from '../../../components/PagedList';
 import { Stack } from '../../../components/Stack';
+import { dayOf } from '../../../i18n/format';
 import { useResultsText } from '../../../i18n/text/results';
 import type { Navigation } from '../../../navigation/routes';
 import { space } from '../../../theme';
 import { partyOf } from '../trip/legFacts';
-
-import { NoTrips } from './NoTrips';
-
 import { CardSkeleton } from './card/CardSkeleton';
 import { ResultCard } from './card/ResultCard';
 import { NearbyCities, useNearby } from './NearbyCities';
+import { NoTrips } from './NoTrips';
 import type { SearchProps } from './searchParams';
 import { Summary } from './Summary';
 import type { Results } from './useResults';
@@ -30,11 +29,12 @@ const NEARBY_AFTER_CARDS = 3;
 export function TripList({ search, onChange, results, now, onSort }: TripListProps): ReactNode {
   const t = useResultsText();
   const navigation = useNavigation<Navigation>();
-  const { query, first, bookable, extremes } = results;
+  const { query, first, extremes } = results;
   const party = useMemo(() => partyOf(search), [search]);
   const found = first?.items.length ?? 0;
   const nearbyIndex = Math.min(found, NEARBY_AFTER_CARDS) - 1;
-  const nearby = useNearby(search, found > 0);
+  // A copy reads every field, so that the list is drawn again when any of them changes.
+  const nearby = { ...useNearby(search, found > 0) };
   return (
     <PagedList
       key={JSON.stringify(search)}
@@ -42,7 +42,7 @@ export function TripList({ search, onChange, results, now, onSort }: TripListPro
       header={
         first &&
         found > 0 && (
-          <Summary search={search} count={bookable} extremes={first.extremes} onSort={onSort} />
+          <Summary search={search} count={first.total} extremes={first.extremes} onSort={onSort} />
         )
       }
       renderItem={(trip, index) => (
@@ -51,10 +51,10 @@ export function TripList({ search, onChange, results, now, onSort }: TripListPro
             trip={trip}
             party={party}
             extremes={extremes}
-            showDate={!search.date}
+            showDate={dayOf(trip.leg.boardAt) !== search.date}
             now={now}
           />
-          {index === nearbyIndex && <NearbyCities cities={nearby} onChange={onChange} />}
+          {index === nearbyIndex && <NearbyCities query={nearby} onChange={onChange} />}
         </Stack>
       )}
       skeleton={<CardSkeleton />}

@@ -2,20 +2,17 @@ import { type Extremes, searchApi, type SearchResults } from '@sekka/contract';
 import { useEffect, useMemo } from 'react';
 import { useLiveTrips } from '../../../api/liveTrips';
 import { type PagedResult, prefetchPages, useApiPages } from '../../../api/queries';
+import type { Totals } from '../../../api/tripCache';
 import { dayOf } from '../../../i18n/format';
 import type { SearchParams } from '../../../navigation/routes';
 import { daysAfter } from '../search/days';
-import { availability, legMinutes, partyOf } from '../trip/legFacts';
+import { legMinutes } from '../trip/legFacts';
 import { toQuery } from './searchParams';
-
-type Totals = Pick<SearchResults, 'total' | 'facets'>;
 
 export interface Results {
   query: PagedResult<SearchResults>;
   /** The first page of this very search. */
   first: SearchResults | undefined;
-  /** The total, less the listed trips that have since filled, left or been cancelled. */
-  bookable: number;
   /** Without a shortest time where every trip takes as long, since none is then the fastest. */
   extremes: Extremes | undefined;
   /** While a changed search loads these are the last one's, so that the controls hold still. */
@@ -23,7 +20,11 @@ export interface Results {
 }
 
 export function useResults(search: SearchParams, now: Date): Results {
-  const query = useApiPages(searchApi.search, { query: toQuery(search) }, { keepPrevious: true });
+  const query = useApiPages(
+    searchApi.search,
+    { query: toQuery(search) },
+    { keepPrevious: true, laterPages: searchApi.page },
+  );
   const shown = query.data?.pages[0];
   const first = query.isPlaceholderData ? undefined : shown;
   const trips = query.data?.pages.flatMap(({ items }) => items) ?? [];
@@ -46,8 +47,5 @@ export function useResults(search: SearchParams, now: Date): Results {
         void prefetchPages(searchApi.search, { query: toQuery({ ...search, date }) });
   }, [loaded, search, today]);
 
-  const party = partyOf(search);
-  const gone = trips.filter((trip) => availability(trip, party, now) !== 'bookable').length;
-  const bookable = Math.max(0, (first?.total ?? 0) - gone);
-  return { query, first, bookable, extremes, totals: query.isFetching ? shown : first };
+  return { query, first, extremes, totals: query.isFetching ? shown : first };
 }

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useOnline } from '../../../api/connection';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
-import { Staleness } from '../../../components/QueryView';
+import { SideFailure, Staleness } from '../../../components/QueryView';
 import { Row } from '../../../components/Stack';
 import { useRegion } from '../../../hooks/useRegion';
-import { useCommonText } from '../../../i18n/text/common';
 import { useSearchText } from '../../../i18n/text/search';
 import { layout } from '../../../theme';
 import type { MonthPrices } from './useMonthPrices';
@@ -20,7 +18,6 @@ interface PriceNoteProps {
 /** Says what the figures under the days are, or why there are none. */
 export function PriceNote({ prices, wholeVehicle }: PriceNoteProps): ReactNode {
   const t = useSearchText();
-  const common = useCommonText();
   const online = useOnline();
   const { money } = useRegion();
   const { query, hasTrips, cheapest } = prices;
@@ -29,12 +26,7 @@ export function PriceNote({ prices, wholeVehicle }: PriceNoteProps): ReactNode {
   if (query.data === undefined) {
     if (!online)
       return <Notice tone="waiting" icon="cloud-offline-outline" text={t('pricesOffline')} />;
-    if (query.isError) {
-      const retry = (
-        <Button label={common('retry')} kind="quiet" small onPress={() => void query.refetch()} />
-      );
-      return <Notice tone="bad" text={t('pricesFailed')} action={retry} />;
-    }
+    if (query.isError) return <SideFailure query={query} text={t('pricesFailed')} />;
     return (
       <AppText variant="small" color="muted" role="progressbar" aria-label={t('pricesLoading')}>
         {t('pricesLoading')}

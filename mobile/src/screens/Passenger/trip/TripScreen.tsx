@@ -21,15 +21,13 @@ import { CompareToggle, useIsCompared } from '../compare/CompareToggle';
 import { DriverCard } from './DriverCard';
 import { FareCard } from './FareCard';
 import { Gallery } from './Gallery';
-import { partyOf, partyParams, rideParams } from './legFacts';
+import { FEW_SEATS, partyOf, partyParams, rideParams } from './legFacts';
 import { RouteCard } from './RouteCard';
 import { TripFooter } from './TripFooter';
 import { useLegWords } from './useLegWords';
 import { useTripNavigation } from './useTripNavigation';
 import { type ShownTrip, type TripReading, useTrips } from './useTrips';
 import { VehicleCard } from './VehicleCard';
-
-const FEW_SEATS = 3;
 
 function Highlights({
   shown: { trip, state },

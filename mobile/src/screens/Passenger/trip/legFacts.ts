@@ -11,6 +11,8 @@ import {
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { RideParams } from '../../../navigation/routes';
 
+export const FEW_SEATS = 3;
+
 export type Availability = 'bookable' | 'full' | 'tooFewSeats' | 'cancelled' | 'departed';
 
 type Span = Pick<Leg, 'boardAt' | 'alightAt'>;

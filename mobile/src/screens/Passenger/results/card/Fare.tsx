@@ -11,11 +11,9 @@ import { useResultsText } from '../../../../i18n/text/results';
 import { useTravelText } from '../../../../i18n/text/travel';
 import { useTripText } from '../../../../i18n/text/trip';
 import { colors, space } from '../../../../theme';
-import type { Availability } from '../../trip/legFacts';
+import { type Availability, FEW_SEATS } from '../../trip/legFacts';
 import { useIsNarrow } from '../useIsNarrow';
 import { listedPrice } from './honours';
-
-const FEW_SEATS = 3;
 
 /** The driver, the amenities and the seats left, beside the price. */
 export function Fare({

@@ -5,11 +5,11 @@ import { AppText } from '../../../../components/AppText';
 import { Icon, type IconName } from '../../../../components/Icon';
 import { Row } from '../../../../components/Stack';
 import { useRegion } from '../../../../hooks/useRegion';
-import { dayOf, useFormat } from '../../../../i18n/format';
 import { useResultsText } from '../../../../i18n/text/results';
 import { useTripText } from '../../../../i18n/text/trip';
 import { type ColorName, space } from '../../../../theme';
 import { ridesPartWay, wholeCostsNoMore } from '../../trip/legFacts';
+import { useLegWords } from '../../trip/useLegWords';
 
 function Note({
   icon,
@@ -43,22 +43,19 @@ export function FareNotes({
 }): ReactNode {
   const t = useResultsText();
   const tripText = useTripText();
-  const format = useFormat();
+  const words = useLegWords();
   const { money } = useRegion();
   const bargain = open && wholeCostsNoMore(trip, party) ? trip.wholePrice : null;
   // A bargain that goes while the card is in view is struck out, since removing it would move the list.
   const [firstBargain] = useState(bargain);
   const wholePrice = bargain ?? firstBargain;
-  const { departAt, leg } = trip;
-  const closes =
-    dayOf(departAt) === dayOf(leg.boardAt) ? format.time(departAt) : format.dayAndTime(departAt);
   return (
     <>
       {ridesPartWay(trip) && (
         <Note
           icon="information-circle-outline"
           color="muted"
-          text={`${tripText('wholeRouteFare')} · ${tripText('bookBy', { time: closes })}`}
+          text={`${tripText('wholeRouteFare')} · ${words.bookBy(trip)}`}
         />
       )}
       {wholePrice && (

@@ -5,24 +5,21 @@ import { AppText } from '../../../../components/AppText';
 import { Icon } from '../../../../components/Icon';
 import { Row, Stack } from '../../../../components/Stack';
 import { useRegion } from '../../../../hooks/useRegion';
-import { useFormat } from '../../../../i18n/format';
-import { useTripText } from '../../../../i18n/text/trip';
 import { colors, layout, radii } from '../../../../theme';
-import { legMinutes, stopsBetween } from '../../trip/legFacts';
+import { stopsBetween } from '../../trip/legFacts';
 import { LegTime } from '../../trip/LegTime';
+import { useLegWords } from '../../trip/useLegWords';
 import { useIsNarrow } from '../useIsNarrow';
 
 const MOST_DOTS = 4;
 
 /** The passenger's own part of the trip: both ends, and the road between them. */
 export function Journey({ trip, open }: { trip: TripCard; open: boolean }): ReactNode {
-  const t = useTripText();
-  const format = useFormat();
+  const words = useLegWords();
   const { cityName } = useRegion();
   const size = useIsNarrow() ? 'value' : 'heading';
   const { leg } = trip;
   const stops = stopsBetween(trip);
-  const duration = format.duration(legMinutes(leg));
   const color = open ? 'text' : 'muted';
   return (
     <Stack gap="none">
@@ -30,7 +27,7 @@ export function Journey({ trip, open }: { trip: TripCard; open: boolean }): Reac
         <LegTime leg={leg} end="board" variant={size} color={color} />
         <Stack gap="none" grow>
           <AppText variant="smallStrong" color="muted" align="center">
-            {leg.estimated ? `≈\u00a0${duration}` : duration}
+            {words.duration(trip)}
           </AppText>
           <Row gap="none" style={styles.road}>
             {stops
@@ -52,7 +49,7 @@ export function Journey({ trip, open }: { trip: TripCard; open: boolean }): Reac
           {cityName(leg.from)}
         </AppText>
         <AppText variant="small" color="muted" align="center">
-          {t('stops', { count: stops.length })}
+          {words.stops(trip)}
         </AppText>
         <AppText variant="small" color={color} align="end" style={styles.city}>
           {cityName(leg.to)}
