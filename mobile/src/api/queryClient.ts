@@ -1,5 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { DAY_MS, type Endpoint, regionApi, searchApi } from '@sekka/contract';
+import {
+  activityApi,
+  type ActivityItem,
+  bookingsApi,
+  DAY_MS,
+  type Endpoint,
+  type Page,
+  regionApi,
+  searchApi,
+} from '@sekka/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type InfiniteData, type Query, QueryClient } from '@tanstack/react-query';
 import type {
@@ -30,7 +39,7 @@ export const queryClient = new QueryClient({
   },
 });
 
-function isOf(query: Query, endpoints: Endpoint[]): boolean {
+function isOf(query: Pick<Query, 'queryKey'>, endpoints: Endpoint[]): boolean {
   return endpoints.some(({ path }) => query.queryKey[0] === path);
 }
 
@@ -52,11 +61,27 @@ function firstPages(data: unknown): unknown {
     : data;
 }
 
+type SavedQuery = PersistedClient['clientState']['queries'][number];
+
+/** Picks out the details of the bookings on the first page of Upcoming. */
+function neededOnTheRoad(queries: SavedQuery[]): (query: SavedQuery) => boolean {
+  const argsOf = ({ queryKey }: SavedQuery): { id?: string; query?: { tab?: string } } =>
+    Object(queryKey[1]);
+  const upcoming = queries.find(
+    (query) => isOf(query, [activityApi.list]) && argsOf(query).query?.tab === 'upcoming',
+  )?.state.data as InfiniteData<Page<ActivityItem>> | undefined;
+  const ids = new Set<unknown>(upcoming?.pages[0]?.items.map(({ id }) => id));
+  return (query) => isOf(query, [bookingsApi.get]) && ids.has(argsOf(query).id);
+}
+
 function serializeNewest(client: PersistedClient): string {
+  const isNeeded = neededOnTheRoad(client.clientState.queries);
   const counts = new Map<unknown, number>();
   const queries = [...client.clientState.queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter(({ queryKey: [path] }) => {
+    .filter((query) => {
+      if (isNeeded(query)) return true;
+      const [path] = query.queryKey;
       const count = (counts.get(path) ?? 0) + 1;
       counts.set(path, count);
       return count <= SAVED_PER_ENDPOINT;
@@ -82,7 +107,8 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     key: 'sekka.cache',
     serialize: serializeNewest,
   }),
-  maxAge: KEPT_FOR_MS,
+  // A trip may be booked months ahead, and the app next opened on the road.
+  maxAge: Infinity,
   dehydrateOptions: {
     shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.saved !== false,
   },
