@@ -26,10 +26,13 @@ CREATE TABLE users (
   "ratingCount" integer NOT NULL DEFAULT 0,
   "createdAt" timestamptz(3) NOT NULL,
   "deletedAt" timestamptz(3),
+  -- True from a deletion's start until all that the person left is gone.
+  erasing boolean NOT NULL DEFAULT false,
   CHECK ((phone IS NULL) = ("deletedAt" IS NOT NULL)),
   CHECK ("ratingSum" BETWEEN "ratingCount" AND "ratingCount" * 5)
 );
 CREATE INDEX users_by_photo ON users ("photoKey") WHERE "photoKey" IS NOT NULL;
+CREATE INDEX users_being_erased ON users (id) WHERE erasing;
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY,

@@ -39,6 +39,8 @@ model User {
   ratingCount      Int                @default(0)
   createdAt        DateTime           @db.Timestamptz(3)
   deletedAt        DateTime?          @db.Timestamptz(3)
+  /// True from a deletion's start until all that the person left is gone.
+  erasing          Boolean            @default(false)
 
   sessions            Session[]
   documents           Document[]

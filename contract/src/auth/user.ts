@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Endpoint, LANGUAGES, LIMITS, text, timestamp } from '../core/index.js';
+import { type Endpoint, id, LANGUAGES, LIMITS, text, timestamp } from '../core/index.js';
 
 export const verificationStatus = z.enum(['none', 'pending', 'verified', 'rejected']);
 export type VerificationStatus = z.infer<typeof verificationStatus>;
@@ -48,11 +48,17 @@ export const meApi = {
     body: z
       .strictObject({
         name: personName,
-        photoKey: z.uuid().nullable(),
+        photoKey: id.nullable(),
         language: z.enum(LANGUAGES),
         activeRole,
       })
       .partial(),
     reply: user,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete your account, cancelling all that is still to come',
+    access: 'member',
   },
 } as const satisfies Record<string, Endpoint>;

@@ -19,6 +19,11 @@ async function keepVerifier(pin: string): Promise<void> {
   await updateSession({ verifier: { salt, hash: await pinHash(salt, pin) }, wrongPins: 0 });
 }
 
+async function matchesVerifier(pin: string): Promise<boolean> {
+  const verifier = useSession.getState().saved?.verifier;
+  return !!verifier && verifier.hash === (await pinHash(verifier.salt, pin));
+}
+
 export function requestCode(phone: string): Promise<ReplyOf<typeof authApi.requestCode>> {
   const { language } = useLanguageStore.getState();
   return call(authApi.requestCode, { body: { phone, language } });
@@ -63,20 +68,54 @@ async function isRightPin(pin: string): Promise<boolean> {
     if (isFailure(error, 'wrong_pin')) return false;
     if (!isTransient(error)) throw error;
   }
-  const verifier = useSession.getState().saved?.verifier;
-  return !!verifier && verifier.hash === (await pinHash(verifier.salt, pin));
+  return matchesVerifier(pin);
 }
 
-/** Opens the app and gives null, or gives the tries that are left. */
-export async function unlock(pin: string): Promise<number | null> {
+/** One of the five tries. Gives null if it passed, or else the tries that are left. */
+async function spendTry(passes: () => Promise<boolean>): Promise<number | null> {
   // Counted before it is checked, so that closing the app mid-try earns no extra one.
   const wrongPins = (useSession.getState().saved?.wrongPins ?? 0) + 1;
   await updateSession({ wrongPins });
-  if (wrongPins <= MAX_TRIES && (await isRightPin(pin))) {
-    await keepVerifier(pin);
-    setStage('open');
-    return null;
+  try {
+    if (wrongPins <= MAX_TRIES && (await passes())) return null;
+  } catch (error) {
+    // A call that failed gave no verdict, so it costs no try.
+    await updateSession({ wrongPins: wrongPins - 1 });
+    throw error;
   }
   if (wrongPins >= MAX_TRIES) await signOut('pin_locked');
   return Math.max(0, MAX_TRIES - wrongPins);
+}
+
+/** Opens the app and gives null, or gives the tries that are left. */
+export function unlock(pin: string): Promise<number | null> {
+  return spendTry(async () => {
+    if (!(await isRightPin(pin))) return false;
+    await keepVerifier(pin);
+    setStage('open');
+    return true;
+  });
+}
+
+/** Gives null once it is changed, or the tries that are left at the current PIN. */
+export function changePin(currentPin: string, pin: string): Promise<number | null> {
+  const changeFrom = async (from: string): Promise<boolean> => {
+    try {
+      await setPin({ pin, currentPin: from });
+      return true;
+    } catch (error) {
+      if (isFailure(error, 'wrong_pin')) return false;
+      throw error;
+    }
+  };
+  // If only the server disowns the current PIN, an earlier try went through and its reply was lost.
+  return spendTry(
+    async () =>
+      (await changeFrom(currentPin)) || ((await matchesVerifier(currentPin)) && changeFrom(pin)),
+  );
+}
+
+export async function deleteAccount(): Promise<void> {
+  await call(meApi.remove, {});
+  await endSession();
 }

@@ -6,11 +6,11 @@ import { confirm } from '../../components/Dialog';
 import { DigitsField } from '../../components/DigitsField';
 import { showFailure } from '../../components/Toast';
 import { useAction } from '../../hooks/useAction';
-import { problemText } from '../../i18n/failureText';
 import { useAuthText } from '../../i18n/text/auth';
 import { useSession } from '../../storage/session';
 import { unlockWithBiometrics } from './biometricUnlock';
 import { SignInStep } from './SignInStep';
+import { wrongPinText } from './wrongPinText';
 
 function tryBiometrics(): void {
   unlockWithBiometrics().catch(showFailure);
@@ -29,7 +29,6 @@ export function UnlockScreen(): ReactNode {
     if (await confirm({ title: t('forgotPin'), body: t('forgotPinBody'), yes: t('signOut') }))
       await signOut();
   };
-  const count = attempt.data;
   return (
     <SignInStep
       title={t('unlockTitle')}
@@ -50,7 +49,7 @@ export function UnlockScreen(): ReactNode {
         value={pin}
         onChangeText={setPin}
         onFilled={(digits) => !attempt.isPending && attempt.mutate(digits)}
-        error={count ? t('triesLeft', { problem: problemText('wrong_pin'), count }) : undefined}
+        error={wrongPinText(attempt.data)}
       />
       {biometricsOn && (
         <Button

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as SecureStore from 'expo-secure-store';
 import { renderOnPhone } from '../../../test/render';
-import { setPin } from '../../api/account';
+import { changePin, setPin, unlock } from '../../api/account';
 import { call } from '../../api/client';
 import { ApiFailure } from '../../api/failure';
 import {
@@ -13,6 +13,7 @@ import {
   updateSession,
   useSession,
 } from '../../storage/session';
+import { Security } from '../Shared/profile/Security';
 import { BiometricsScreen } from './BiometricsScreen';
 import { SetPinScreen } from './SetPinScreen';
 import { UnlockScreen } from './UnlockScreen';
@@ -90,4 +91,31 @@ test('a failed biometric try leaves the PIN, which works with no server', async 
   expect(stage()).toBe('locked');
   fireEvent.changeText(screen.getByLabelText('PIN'), '٢٧٤٩');
   await waitFor(() => expect(stage()).toBe('open'));
+});
+
+test("Profile's toggle turns biometric unlock on after a successful try, and off", async () => {
+  const isOn = () => useSession.getState().saved.biometricsOn;
+  sensor.isEnrolledAsync.mockResolvedValue(true);
+  sensor.authenticateAsync.mockResolvedValueOnce({ success: false, error: 'user_cancel' });
+  sensor.authenticateAsync.mockResolvedValue({ success: true });
+  renderOnPhone(<Security />);
+  const toggle = await screen.findByText('Unlock with fingerprint or face');
+  for (const expected of [false, true, false]) {
+    await act(async () => fireEvent.press(toggle));
+    expect(isOn()).toBe(expected);
+  }
+  expect(sensor.authenticateAsync).toHaveBeenCalledTimes(2);
+});
+
+test('wrong PINs offline and in Change PIN add up to five, and a failed call is none', async () => {
+  await setPin({ pin: '2749' });
+  jest.mocked(call).mockRejectedValue(new ApiFailure({ code: 'unreachable', message: '' }, 0));
+  expect([await unlock('1111'), await unlock('1112')]).toEqual([4, 3]);
+  await expect(changePin('1113', '8051')).rejects.toThrow(ApiFailure);
+  jest.mocked(call).mockRejectedValue(new ApiFailure({ code: 'wrong_pin', message: '' }, 422));
+  expect([await changePin('1113', '8051'), await changePin('1114', '8051')]).toEqual([2, 1]);
+  jest.mocked(call).mockRejectedValueOnce(new ApiFailure({ code: 'wrong_pin', message: '' }, 422));
+  jest.mocked(call).mockResolvedValue(undefined);
+  await changePin('1115', '8051');
+  expect(useSession.getState()).toMatchObject({ stage: 'signedOut', endedBy: 'pin_locked' });
 });
