@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { StandardSchemaValidationPipe } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
@@ -6,8 +5,8 @@ import compression from 'compression';
 import helmet from 'helmet';
 import { ApiError } from '../common/api-error.js';
 import type { Log } from '../common/log.js';
-import { packagePath } from '../common/paths.js';
 import { StartupError } from '../common/startup-error.js';
+import { VERSION } from '../common/version.js';
 import type { Settings } from '../settings/settings.js';
 import { limitBodyDepth } from './body-depth.js';
 import { ErrorFilter } from './error.filter.js';
@@ -25,10 +24,7 @@ function trustProxies(app: NestExpressApplication, setting: string): void {
 }
 
 function serveOpenApi(app: NestExpressApplication): void {
-  const { version } = JSON.parse(readFileSync(packagePath('../package.json'), 'utf8')) as {
-    version: string;
-  };
-  const about = new DocumentBuilder().setTitle('Sekka').setVersion(version).addBearerAuth().build();
+  const about = new DocumentBuilder().setTitle('Sekka').setVersion(VERSION).addBearerAuth().build();
   SwaggerModule.setup('api/docs', app, () => SwaggerModule.createDocument(app, about), {
     swaggerOptions: { validatorUrl: null },
   });
