@@ -1,1 +1,1 @@
-export const fleetProblems = {};
+export * from './vehicles.js';

@@ -1,1 +1,3 @@
-export const publishingProblems = {};
+export * from './driver.js';
+export * from './own-trips.js';
+export * from './refusals.js';
