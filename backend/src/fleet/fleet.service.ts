@@ -89,6 +89,8 @@ export class FleetService {
       }
     }
     const revised = await work.tx.vehicle.update({ where: { id }, data: changes });
+    const dropped = vehicle.photoKeys.filter((key) => !revised.photoKeys.includes(key));
+    await this.images.release(work, dropped);
     // The vehicle is a term of its offers too, so nobody accepts one without seeing the change.
     await work.tx.$executeRaw`
       UPDATE offers SET version = version + 1, "updatedAt" = ${this.clock.now()}

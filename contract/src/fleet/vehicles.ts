@@ -50,6 +50,9 @@ const plate = text(40)
       .regex(/[\p{L}\d]/u, 'bad_plate'),
   );
 
+/** A vehicle's id in a form, where an empty one means that none was chosen. */
+export const vehicleChoice = z.string().min(1).pipe(id);
+
 /** Chosen once for each form. A create that repeats it saves over the record that it first made. */
 export const formKey = id.optional();
 

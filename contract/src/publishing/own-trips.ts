@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import {
   type Endpoint,
-  id,
   instant,
   LIMITS,
   pageOf,
@@ -11,13 +10,13 @@ import {
   timestamp,
   wholeNumber,
 } from '../core/index.js';
-import { formKey, ownVehicle } from '../fleet/index.js';
+import { formKey, ownVehicle, vehicleChoice } from '../fleet/index.js';
 import { cityInput } from '../region/index.js';
 import { filterQuery } from '../search/index.js';
 import { tripCall, tripCard } from '../trips/index.js';
 
 const tripInput = z.strictObject({
-  vehicleId: id,
+  vehicleId: vehicleChoice,
   originCity: cityInput,
   destCity: cityInput,
   stops: z.array(cityInput).max(LIMITS.stops).optional(),

@@ -30,6 +30,8 @@ interface FormOptions<Values, Schema extends z.ZodType, Result> {
   onSaved: (result: Result) => void;
   /** Returns true for a failure that it has dealt with. */
   onFailure?: (error: Error) => boolean;
+  /** Goes back to `defaults` after a save, for a form that stays on screen to add another. */
+  startsOver?: boolean;
 }
 
 export interface BoundField<Value> {
@@ -50,6 +52,8 @@ export interface ApiForm<Values> {
   /** For a part of a list, such as `stops.1`. */
   errorAt(path: string): string | undefined;
   submit(): void;
+  /** Lets go of what was typed, and then runs `leave`, which may navigate without a question. */
+  release(leave: () => void): void;
   busy: boolean;
 }
 
@@ -57,7 +61,7 @@ export interface ApiForm<Values> {
 export function useApiForm<Values extends FieldValues, Schema extends z.ZodType, Result>(
   options: FormOptions<Values, Schema, Result>,
 ): ApiForm<Values> {
-  const { schema, defaults, toBody, send, onSaved, onFailure } = options;
+  const { schema, defaults, toBody, send, onSaved, onFailure, startsOver } = options;
   const t = useFormText();
   const navigation = useNavigation();
   const checked = z.preprocess(toBody, schema) as unknown as z.ZodType<Values, Values>;
@@ -80,11 +84,12 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodType,
     if (await confirm(question)) navigation.dispatch(data.action);
   });
 
+  const release = (finish: () => void): void => {
+    form.reset(startsOver ? defaults : form.getValues());
+    setSaved({ finish });
+  };
   const action = useAction(send, {
-    onSuccess: (result) => {
-      form.reset(form.getValues());
-      setSaved({ finish: () => onSaved(result) });
-    },
+    onSuccess: (result) => release(() => onSaved(result)),
     onError: (error) => {
       if (onFailure?.(error)) return;
       for (const [path, message] of Object.entries(
@@ -125,6 +130,7 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodType,
       return { value, error, onChangeText: onChange as (typed: string) => void };
     },
     submit: () => void submit().catch(showFailure),
+    release,
     busy: action.isPending,
   };
 }

@@ -13,6 +13,7 @@ const input: CSSProperties = {
   background: 'none',
   border: 0,
   color: colors.text,
+  colorScheme: 'dark',
   fontFamily: fonts.bold,
   fontSize: 17,
   height: TOUCH,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { fleetApi } from '@sekka/contract';
+import { fleetApi, type OwnVehicle } from '@sekka/contract';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useApiPages, useApiQuery } from '../../../api/queries';
 import { Button } from '../../../components/Button';
@@ -15,7 +15,7 @@ import { vehicleName, VehicleRow } from './VehicleRow';
 interface VehicleFieldProps {
   /** A vehicle's id; empty until one is chosen. */
   value: string | undefined;
-  onChange: (id: string) => void;
+  onChange: (id: string, vehicle: OwnVehicle) => void;
   error?: string;
   /** Smaller vehicles are listed, but cannot be chosen. */
   minSeats?: number;
@@ -45,11 +45,11 @@ export function VehicleField({
 
   // Someone who left the form to add their first vehicle comes back to find it chosen.
   const first = wentToAdd && vehicles?.length === 1 ? vehicles[0] : undefined;
-  const addedId = !value && first && first.seats >= minSeats ? first.id : undefined;
+  const added = !value && first && first.seats >= minSeats ? first : undefined;
   const choose = useEffectEvent(onChange);
   useEffect(() => {
-    if (addedId) choose(addedId);
-  }, [addedId]);
+    if (added) choose(added.id, added);
+  }, [added]);
 
   const add = (): void => {
     setOpen(false);
@@ -84,7 +84,7 @@ export function VehicleField({
                 end={vehicle.seats < minSeats && <Pill tone="waiting" label={t('tooSmall')} />}
                 style={vehicle.id === value && surfaces.selected}
                 onPress={() => {
-                  onChange(vehicle.id);
+                  onChange(vehicle.id, vehicle);
                   setOpen(false);
                 }}
               />
