@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import {
   ANSWER_HOURS,
   type BookingStatus,
-  DAY_MS,
   HOUR_MS,
   type Party,
   partyTotal,
@@ -19,14 +18,12 @@ import {
 } from '../generated/client.js';
 import type { RegionService } from '../region/region.service.js';
 import {
+  completionTime,
   type Ends,
   presentLeg,
   presentPublicVehicle,
   type VehicleFacts,
 } from '../trips/trip.view.js';
-
-/** A trip, and each booking on it, completes this long after its arrival. */
-export const COMPLETES_AFTER_MS = DAY_MS;
 
 /** What a booking keeps of its vehicle. Deleting the driver's account takes the plate away. */
 export type VehicleCopy = PublicVehicle & { plate?: string };
@@ -51,10 +48,6 @@ export interface AcceptedOffer {
   offer: Pick<Offer, 'id' | 'driverId' | 'price'>;
   vehicle: BookedVehicle;
   passenger: Pick<User, 'id' | 'name'>;
-}
-
-export function completionTime(end: Date): Date {
-  return new Date(end.getTime() + COMPLETES_AFTER_MS);
 }
 
 function answerDeadline(departAt: Date, now: Date): Date {

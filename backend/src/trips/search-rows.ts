@@ -60,6 +60,13 @@ const SAVE_SEATS = `${PREPARED}
   UPDATE trip_legs SET "seatsLeft" = ${SEATS_LEFT}, "wholeCents" = ${WHOLE_CENTS}
   FROM t WHERE "tripId" = $1::uuid`;
 
+const STATE_COLUMNS =
+  'id, status, version, "seatsOffered", "seatsBooked", "seatPrice", "wholePrice"';
+
+const RETIRE = `
+  WITH legs AS (DELETE FROM trip_legs WHERE "tripId" = ANY($1::uuid[]))
+  UPDATE trips SET status = $2::"TripStatus" WHERE id = ANY($1::uuid[]) RETURNING ${STATE_COLUMNS}`;
+
 const FREE_SEATS = `
   WITH t AS (
     UPDATE trips SET "seatsBooked" = "seatsBooked" - freed.seats,
@@ -69,7 +76,7 @@ const FREE_SEATS = `
       FROM unnest($1::uuid[], $2::int[]) held ("tripId", seats) GROUP BY "tripId"
     ) freed
     WHERE id = freed."tripId"
-    RETURNING id, status, version, "seatsOffered", "seatsBooked", "seatPrice", "wholePrice"
+    RETURNING ${STATE_COLUMNS}
   ), legs AS (
     UPDATE trip_legs SET "seatsLeft" = ${SEATS_LEFT}, "wholeCents" = ${WHOLE_CENTS}
     FROM t WHERE "tripId" = t.id AND "tripId" = ANY($1::uuid[])
@@ -109,4 +116,8 @@ export function freeSeats({ tx }: Work, held: HeldSeats[]): Promise<TripState[]>
     tripIds,
     held.map(({ seats }) => seats),
   );
+}
+
+export function retireTrips({ tx }: Work, ids: string[], status: string): Promise<TripState[]> {
+  return tx.$queryRawUnsafe(RETIRE, ids, status);
 }

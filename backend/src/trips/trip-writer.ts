@@ -11,6 +11,7 @@ import {
   freeSeats,
   type HeldSeats,
   rebuildSearchRows,
+  retireTrips,
   saveSeats,
   type TripState,
 } from './search-rows.js';
@@ -87,6 +88,16 @@ export class TripWriter {
 
   setStatus(work: Work, ids: string[], status: TripStatus): Promise<Trip[]> {
     return this.change(work, ids, { status });
+  }
+
+  /** `setStatus` for the sweep's batches of locked trips, which reads back only what is announced. */
+  async retire(
+    work: Work,
+    trips: { id: string }[],
+    status: 'departed' | 'completed',
+  ): Promise<void> {
+    if (trips.length === 0) return;
+    for (const trip of await retireTrips(work, idsOf(trips), status)) this.announce(work, trip);
   }
 
   /** Takes seats of a locked trip, or gives them back, filling or reopening it. */

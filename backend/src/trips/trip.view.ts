@@ -1,5 +1,6 @@
 import {
   type Amenity,
+  DAY_MS,
   type Leg,
   type Party,
   partyTotal,
@@ -49,8 +50,20 @@ export function tripFacts(trip: Trip & Pick<TripFacts, 'vehicle' | 'driver'>): T
   return { ...trip, seatPrice: trip.seatPrice.toFixed(2), wholePrice };
 }
 
-/** A trip has left the moment its time passes, whether or not the sweep has marked it. */
-export function statusAt(trip: { status: TripStatus; departAt: Time }, now: Date): TripStatus {
+/** A trip, and each booking on it, completes this long after its arrival. */
+export const COMPLETES_AFTER_MS = DAY_MS;
+
+export function completionTime(arriveAt: Time): Date {
+  return new Date(new Date(arriveAt).getTime() + COMPLETES_AFTER_MS);
+}
+
+/** A trip leaves, and completes, the moment its time passes, whether or not the sweep has run. */
+export function statusAt(
+  trip: { status: TripStatus; departAt: Time; arriveAt?: Time },
+  now: Date,
+): TripStatus {
+  if (trip.status === 'draft' || trip.status === 'cancelled') return trip.status;
+  if (trip.arriveAt && completionTime(trip.arriveAt) <= now) return 'completed';
   const onSale = trip.status === 'published' || trip.status === 'full';
   return onSale && new Date(trip.departAt) <= now ? 'departed' : trip.status;
 }
