@@ -115,6 +115,7 @@ describe('for other features', () => {
     const offer = await server.db.offer.create({
       data: {
         requestId: request.id,
+        passengerId: passenger.id,
         driverId: driver.id,
         vehicleId: vehicle.id,
         price: '799.50',

@@ -18,7 +18,7 @@ const newBooking = z
     dest: cityInput.optional(),
     expectedVersion: z.int().min(1).optional(),
   })
-  .refine(({ passengerNames, seats }) => passengerNames.length <= seats, {
+  .refine(({ passengerNames, seats }) => passengerNames.length <= Math.max(1, seats), {
     path: ['passengerNames'],
     error: 'too_many_names',
   });
