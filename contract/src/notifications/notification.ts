@@ -19,6 +19,9 @@ export type Notification = z.infer<typeof notification>;
 
 export type NotificationEvent = { type: 'notification.created'; notification: Notification };
 
+/** Counting stops here, so that a long-neglected list costs no more than a page. */
+export const MOST_UNREAD = 100;
+
 export const notificationsApi = {
   list: {
     method: 'GET',

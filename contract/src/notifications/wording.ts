@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Language } from '../core/index.js';
+import { documentKind } from '../verification/index.js';
 
 type Wording = Record<Language, readonly [title: string, body: string]>;
 
@@ -94,7 +95,7 @@ export const notificationParams = z
     originCity: z.string(),
     destCity: z.string(),
     price: z.string(),
-    document: z.enum(['id_front', 'id_back', 'licence']),
+    document: documentKind,
     reason: z.string(),
   })
   .partial();

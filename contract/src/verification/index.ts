@@ -1,1 +1,1 @@
-export const verificationProblems = {};
+export * from './documents.js';
