@@ -23,6 +23,7 @@ import { ReviewQueueScreen } from '../screens/Reviewer/ReviewQueueScreen';
 import { ActivityScreen } from '../screens/Shared/activity/ActivityScreen';
 import { BookingScreen } from '../screens/Shared/booking/BookingScreen';
 import { HomeScreen } from '../screens/Shared/home/HomeScreen';
+import { NotificationHost } from '../screens/Shared/notifications/NotificationHost';
 import { NotificationsScreen } from '../screens/Shared/notifications/NotificationsScreen';
 import { ChangePinScreen } from '../screens/Shared/profile/ChangePinScreen';
 import { ProfileScreen } from '../screens/Shared/profile/ProfileScreen';
@@ -71,6 +72,7 @@ export function AppStack(): ReactNode {
         <Stack.Screen name="Activity" component={ActivityScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
       </Stack.Navigator>
+      <NotificationHost />
     </Navigator>
   );
 }
