@@ -40,6 +40,7 @@ describe('the database refuses', () => {
     });
     offerTerms = {
       requestId: request.id,
+      passengerId,
       driverId,
       vehicleId,
       price: 300,
@@ -85,10 +86,12 @@ describe('the database refuses', () => {
   });
 
   test("a driver's second active offer, and a request's second accepted one", async () => {
-    const offer = (status) => server.db.offer.create({ data: { ...offerTerms, status } });
-    await expect(offer('active')).rejects.toMatchObject({ code: 'P2002' });
-    await offer('accepted');
-    await expect(offer('accepted')).rejects.toMatchObject({ code: 'P2002' });
+    const offer = (fields) => server.db.offer.create({ data: { ...offerTerms, ...fields } });
+    const accepted = async () =>
+      offer({ driverId: (await addPassenger(server)).id, status: 'accepted' });
+    await expect(offer({})).rejects.toMatchObject({ code: 'P2002' });
+    await accepted();
+    await expect(accepted()).rejects.toMatchObject({ code: 'P2002' });
   });
 
   test('a booking on a trip that does not exist', async () => {

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { NotificationKind, Offer } from '@sekka/contract';
 import type { Work } from '../database/database.js';
-import type { Prisma, TripRequest } from '../generated/client.js';
+import type { TripRequest } from '../generated/client.js';
 import { PushChannel } from '../notifications/push-channel.js';
 import { Events } from '../realtime/events.js';
 import { driversOnRoute } from './matching.js';
@@ -24,9 +24,9 @@ export class RequestNews {
     { id, originCity, destCity }: TripRequest,
     userIds: string[],
     kind: NotificationKind,
-    price?: Prisma.Decimal,
+    price?: string,
   ): Promise<void> {
-    const params = { originCity, destCity, ...(price && { price: price.toFixed(2) }) };
+    const params = { originCity, destCity, price };
     return this.push.deliver(
       work,
       userIds.map((userId) => ({ userId, kind, refType: 'request', refId: id, params })),

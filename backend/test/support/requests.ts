@@ -43,3 +43,43 @@ export async function addOffer(server: TestServer, request, { driver, vehicle, .
   });
   return { ...offer, driver, vehicle };
 }
+
+/** The kinds of notification that a person has had, sorted. */
+export async function heardBy(server: TestServer, person: { id: string }) {
+  const rows = await server.db.notification.findMany({ where: { userId: person.id } });
+  return rows.map(({ kind }) => kind).sort();
+}
+
+/** A verified driver with a vehicle, and with a saved route if one is given. */
+export async function addBidder(server: TestServer, { route, ...fields } = {}) {
+  const driver = await addDriver(server, fields);
+  if (route) {
+    const [originCity, destCity] = route;
+    await server.db.driverRoute.create({
+      data: { driverId: driver.id, originCity, destCity, createdAt: server.clock.now() },
+    });
+  }
+  return { ...driver, vehicle: await addVehicle(server, driver) };
+}
+
+/** The calls of one test server, each as the person who makes it. */
+export function requestCalls(server: TestServer) {
+  return {
+    read: (person, request) => server.api(person).get(`/requests/${request.id}`),
+    cancel: (request) => server.api(request.passenger).post(`/requests/${request.id}/cancel`),
+    bid: (driver, request, price, fields = {}) =>
+      server
+        .api(driver)
+        .post(`/requests/${request.id}/offers`)
+        .send({ vehicleId: driver.vehicle.id, price, ...fields }),
+    withdraw: (driver, offer) => server.api(driver).post(`/offers/${offer.id}/withdraw`),
+    accept: (person, offer, body?) =>
+      server.api(person).post(`/offers/${offer.id}/accept`).send(body),
+  };
+}
+
+/** A reply's status and code, such as `409 request_closed`. */
+export async function verdict(call) {
+  const { status, body } = await call;
+  return [status, body.code].filter(Boolean).join(' ');
+}

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { booking } from '../bookings/index.js';
 import {
   type Endpoint,
   id,
@@ -10,15 +11,14 @@ import {
   text,
   wholeNumber,
 } from '../core/index.js';
+import { cityInput } from '../region/index.js';
 import { VEHICLE_TYPES } from '../trips/index.js';
 import { offer, requestDetail, requestMode, requestSummary } from './records.js';
 import { AUCTION_HOURS } from './rules.js';
 
-const city = text(LIMITS.name).min(1);
-
 const newRequest = z.object({
-  originCity: city,
-  destCity: city,
+  originCity: cityInput,
+  destCity: cityInput,
   departAt: instant,
   passengers: wholeNumber(1, LIMITS.seats),
   vehicleType: z.enum(VEHICLE_TYPES).nullish(),
@@ -83,6 +83,14 @@ export const requestsApi = {
       message: text(LIMITS.note).nullish(),
     }),
     reply: offer,
+  },
+  acceptOffer: {
+    method: 'POST',
+    path: '/offers/:id/accept',
+    summary: 'Accept an offer on your request. It gives the same booking every time',
+    access: 'member',
+    body: z.object({ expectedVersion: wholeNumber(1, 2 ** 31).optional() }).default({}),
+    reply: booking,
   },
   withdrawOffer: {
     method: 'POST',
