@@ -70,6 +70,7 @@ export class AcceptanceService {
     const accepted = { request, offer, vehicle: offer.vehicle, passenger };
     const booking = await this.bookingWriter.createFromOffer(work, accepted);
     this.news.offerChanged(work, request, { ...offer, ...data });
+    await this.news.notify(work, request, [offer.driverId], 'offer_accepted', booking.total);
     await this.closing.close(work, request, 'accepted');
     return booking;
   }
