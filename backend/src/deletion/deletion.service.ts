@@ -57,6 +57,8 @@ export class DeletionService {
         where: { id: userId, deletedAt: null },
         data: { ...NOBODY, deletedAt: this.clock.now(), erasing: true },
       });
+      // Under the same lock, or a reviewer's decision could verify the emptied account.
+      await work.tx.document.deleteMany({ where: { userId } });
     });
     await this.finish(userId);
   }

@@ -12,7 +12,6 @@ const UNUSED_VEHICLE = `NOT EXISTS (SELECT FROM trips WHERE "vehicleId" = vehicl
   AND NOT EXISTS (SELECT FROM offers WHERE "vehicleId" = vehicles.id)`;
 
 const TRACES: Trace[] = [
-  { table: 'documents', where: '"userId" = $1' },
   { table: 'driver_routes', where: '"driverId" = $1' },
   { table: 'vehicles', where: `"ownerId" = $1 AND ${UNUSED_VEHICLE}` },
   {
