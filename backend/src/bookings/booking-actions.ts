@@ -7,6 +7,7 @@ import {
 } from '@sekka/contract';
 import { ApiError, found } from '../common/api-error.js';
 import { Database, type Work } from '../database/database.js';
+import type { Booking as BookingRow } from '../generated/client.js';
 import { RegionService } from '../region/region.service.js';
 import { TripWriter } from '../trips/trip-writer.js';
 import { completionTime } from '../trips/trip.view.js';
@@ -30,7 +31,7 @@ export class BookingActions {
 
   change(userId: string, id: string, action: BookingAction): Promise<Booking> {
     return this.db.transact(async (work) => {
-      const { tripId } = await this.holdSides(work, userId, id);
+      const { tripId } = await this.own(work, userId, id);
       const trip = tripId === null ? null : await this.trips.lock(work, tripId);
       const booking = await this.lock(work, userId, id);
       const viewer = this.reader.viewer(userId);
@@ -49,7 +50,7 @@ export class BookingActions {
 
   rate(userId: string, id: string, stars: number): Promise<Booking> {
     return this.db.transact(async (work) => {
-      const { driverId } = await this.holdSides(work, userId, id);
+      const { driverId } = await this.own(work, userId, id);
       // First, as users are locked before bookings. A refusal undoes it.
       await work.tx.user.update({
         where: { id: driverId },
@@ -65,19 +66,8 @@ export class BookingActions {
     });
   }
 
-  /** Keeps both accounts from being deleted meanwhile; 404 unless the booking is the caller's. */
-  private async holdSides(
-    { tx }: Work,
-    userId: string,
-    id: string,
-  ): Promise<{ driverId: string; tripId: string | null }> {
-    const { passengerId, driverId, tripId } = found(
-      await tx.booking.findUnique({ where: { id, AND: eitherSide(userId) } }),
-    );
-    await tx.$executeRaw`
-      SELECT FROM users WHERE id IN (${passengerId}::uuid, ${driverId}::uuid)
-      ORDER BY id FOR KEY SHARE`;
-    return { driverId, tripId };
+  private async own({ tx }: Work, userId: string, id: string): Promise<BookingRow> {
+    return found(await tx.booking.findUnique({ where: { id, AND: eitherSide(userId) } }));
   }
 
   private async lock({ tx }: Work, userId: string, id: string): Promise<Booking> {

@@ -23,10 +23,7 @@ const HOLD_PARTIES = `${PREPARED}
   WHERE t.id = $1::uuid AND t.status <> 'draft'
   FOR KEY SHARE OF p, d`;
 
-/**
- * `holdAccount` for both sides of a sale, in one round trip. The new row refers to the driver too,
- * and taking that hold only after the trip's lock would deadlock with the driver's deletion.
- */
+/** `holdAccount` for both sides of a sale, which reads the vehicle in the same round trip. */
 export async function holdParties(
   { tx }: Work,
   tripId: string,
