@@ -78,7 +78,8 @@ export function useBookForm(trip: TripCard, defaults: BookValues): BookForm {
     onFailure: (error) => {
       const unverified = isFailure(error, 'verification_required');
       if (unverified) navigation.navigate('Verification');
-      return unverified;
+      // The footer says what a missing answer means.
+      return unverified || isTransient(error);
     },
   });
   const isRetry = unanswered.includes(JSON.stringify(toBody(form.values)));
