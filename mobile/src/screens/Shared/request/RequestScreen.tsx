@@ -1,6 +1,56 @@
 import type { ReactNode } from 'react';
+import { isFailure } from '../../../api/failure';
+import { QueryView } from '../../../components/QueryView';
+import { RouteTitle } from '../../../components/RouteTitle';
 import { Screen } from '../../../components/Screen';
+import { Message } from '../../../components/States';
+import { useFormat } from '../../../i18n/format';
+import { useRequestText } from '../../../i18n/text/request';
+import type { ScreenProps } from '../../../navigation/routes';
+import { AuctionCard } from './AuctionCard';
+import { DriverView } from './DriverView';
+import { Outcome } from './Outcome';
+import { PassengerView } from './PassengerView';
+import { RequestPill } from './StatusPills';
+import { useRequest } from './useRequest';
 
-export function RequestScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+export function RequestScreen({ route }: ScreenProps<'Request'>): ReactNode {
+  const t = useRequestText();
+  const format = useFormat();
+  const query = useRequest(route.params.id);
+  if (isFailure(query.error, 'not_found')) {
+    return (
+      <Screen title={t('request')}>
+        <Message icon="lock-closed-outline" title={t('gone')} hint={t('goneHint')} />
+      </Screen>
+    );
+  }
+  const { data } = query;
+  return (
+    <Screen
+      title={data ? <RouteTitle from={data.originCity} to={data.destCity} /> : t('request')}
+      subtitle={data && format.dayAndTime(data.departAt)}
+      actions={data && <RequestPill request={data} />}
+    >
+      <QueryView query={query}>
+        {(request) => (
+          <>
+            {!request.takesOffers && <Outcome request={request} />}
+            {request.takesOffers && !!request.endsAt && (
+              <AuctionCard
+                request={request}
+                endsAt={request.endsAt}
+                receivedAt={query.dataUpdatedAt}
+              />
+            )}
+            {request.side === 'passenger' ? (
+              <PassengerView key={request.id} request={request} />
+            ) : (
+              <DriverView key={request.id} request={request} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -4,7 +4,6 @@ import { Pill } from '../../../components/Pill';
 import { useRequestText } from '../../../i18n/text/request';
 
 const TONES = {
-  open: 'info',
   active: 'info',
   accepted: 'good',
   lost: 'bad',
