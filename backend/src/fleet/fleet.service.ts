@@ -14,7 +14,8 @@ import { Clock } from '../common/clock.js';
 import { pageByTime } from '../common/paging.js';
 import { Database, type Work } from '../database/database.js';
 import { Images } from '../files/images.js';
-import type { Vehicle } from '../generated/client.js';
+import type { Offer, Vehicle } from '../generated/client.js';
+import { Events } from '../realtime/events.js';
 import { TripWriter } from '../trips/trip-writer.js';
 import { holdAccount } from '../users/standing.js';
 import { seatsPromised } from './commitments.js';
@@ -26,6 +27,7 @@ export class FleetService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly events: Events,
     private readonly images: Images,
     private readonly trips: TripWriter,
   ) {}
@@ -91,13 +93,21 @@ export class FleetService {
     const revised = await work.tx.vehicle.update({ where: { id }, data: changes });
     const dropped = vehicle.photoKeys.filter((key) => !revised.photoKeys.includes(key));
     await this.images.release(work, dropped);
-    // The vehicle is a term of its offers too, so nobody accepts one without seeing the change.
-    await work.tx.$executeRaw`
-      UPDATE offers SET version = version + 1, "updatedAt" = ${this.clock.now()}
-      WHERE id IN (SELECT id FROM offers WHERE "vehicleId" = ${id}::uuid AND status = 'active'
-        ORDER BY id FOR NO KEY UPDATE)`;
+    await this.renewOffers(work, id);
     await this.trips.vehicleChanged(work, id);
     return revised;
+  }
+
+  /** The vehicle is a term of its offers, so nobody accepts one without seeing the change. */
+  private async renewOffers(work: Work, vehicleId: string): Promise<void> {
+    const offers = await work.tx.$queryRaw<Pick<Offer, 'requestId' | 'passengerId'>[]>`
+      UPDATE offers SET version = version + 1, "updatedAt" = ${this.clock.now()}
+      WHERE id IN (SELECT id FROM offers WHERE "vehicleId" = ${vehicleId}::uuid AND status = 'active'
+        ORDER BY id FOR NO KEY UPDATE)
+      RETURNING "requestId", "passengerId"`;
+    for (const { requestId, passengerId } of offers) {
+      this.events.toUser(work, passengerId, { type: 'request.updated', requestId });
+    }
   }
 
   private async check(
