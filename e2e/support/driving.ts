@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import { JPEG } from '../../backend/test/support/uploads.js';
 import { homeOf } from './home.js';
 import { dayFromNow } from './results.js';
 
@@ -32,13 +32,12 @@ export function drivingOf(app) {
       await editor.seatPrice.fill('180');
     },
 
-    async addPhoto(background) {
-      const create = { width: 800, height: 600, channels: 3, background };
-      const buffer = await sharp({ create }).png().toBuffer();
+    async addPhoto(number) {
       await app.button('Add a photo', 'إضافة صورة').click();
       const chooser = app.page.waitForEvent('filechooser');
       await app.button('Choose from your photos', 'اختيار من الصور').click();
-      await (await chooser).setFiles({ name: 'van.png', mimeType: 'image/png', buffer });
+      await (await chooser).setFiles({ name: 'van.jpg', mimeType: 'image/jpeg', buffer: JPEG });
+      await app.button(`Remove photo ${number}`, `حذف الصورة ${number}`).waitFor();
     },
   };
   return editor;

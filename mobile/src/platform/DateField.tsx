@@ -3,6 +3,7 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
 import { PickerField } from '../components/Field';
+import { showFailure } from '../components/Toast';
 import { dayOf, toDate, useFormat } from '../i18n/format';
 import { useLanguage } from '../i18n/language';
 import { useFormText } from '../i18n/text/form';
@@ -37,11 +38,13 @@ export function DateField({
         mode: 'time',
         is24Hour: true,
         onValueChange: (_, at) => pick(at),
+        onError: showFailure,
       });
     DateTimePickerAndroid.open({
       value: start,
       mode: 'date',
       onValueChange: (_, day) => (mode === 'date' ? pick(day) : askTime(day)),
+      onError: showFailure,
     });
   };
 

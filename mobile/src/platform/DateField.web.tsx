@@ -3,11 +3,13 @@ import type { CSSProperties, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { WithError } from '../components/Field';
-import { toDate } from '../i18n/format';
+import { toDate, useFormat } from '../i18n/format';
 import { colors, fonts, space, surfaces, TOUCH } from '../theme';
 import type { DateFieldProps } from './dateFieldProps';
 
 const box = { ...surfaces.field, paddingHorizontal: space.lg, paddingTop: space.sm };
+
+const spelledOut = { marginTop: -space.xs, paddingBottom: space.sm };
 
 const input: CSSProperties = {
   background: 'none',
@@ -22,6 +24,7 @@ const input: CSSProperties = {
 };
 
 export function DateField({ label, mode, value, onChange, error }: DateFieldProps): ReactNode {
+  const { dayAndTime } = useFormat();
   const timed = mode === 'datetime';
   return (
     <WithError error={error}>
@@ -39,6 +42,12 @@ export function DateField({ label, mode, value, onChange, error }: DateFieldProp
           }
           style={input}
         />
+        {/* The browser orders day and month by its own language, so 01/09 could be either. */}
+        {timed && !!value && (
+          <AppText variant="small" color="muted" style={spelledOut}>
+            {dayAndTime(value)}
+          </AppText>
+        )}
       </View>
     </WithError>
   );
