@@ -1,7 +1,8 @@
 import { DAY_MS, identityDocument } from '@sekka/contract';
 import { ask } from './search/client.js';
+import { SMALL_DEMO } from './support/demo.js';
 import { addDriver, addPerson, addTrip } from './support/fixtures.js';
-import { REVIEWER_PHONE, serverForFile } from './support/server.js';
+import { REVIEWER_PHONE, serverForFile, TestServer } from './support/server.js';
 import { sendDocument } from './support/uploads.js';
 
 const server = serverForFile();
@@ -124,3 +125,20 @@ test('only reviewers review, oldest first, once, and never their own', async () 
   await approve(waiting[0]).expect(200);
   await reject(waiting[0]).expect(409, /already_decided/);
 });
+
+test('the sample reviewer has a card to decide, which a restart does not bring back', async () => {
+  const demo = new TestServer(SMALL_DEMO);
+  try {
+    await demo.start();
+    const api = () => demo.api(staff);
+    const staff = await addPerson(demo, { phone: REVIEWER_PHONE });
+    const { items } = (await api().get('/review/queue')).body;
+    expect(items.map(({ kind }) => kind)).toEqual(['id_front', 'id_back']);
+    await api().get(`/files/${items[0].fileKey}`).expect(200);
+    await api().post(`/review/documents/${items[0].id}/approve`).expect(200);
+    await demo.restart();
+    expect(ids((await api().get('/review/queue')).body)).toEqual([items[1].id]);
+  } finally {
+    await demo.remove();
+  }
+}, 120_000);
