@@ -2,6 +2,7 @@ import { DOCUMENT_NAMES, type WaitingDocument } from '@sekka/contract';
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { confirm } from '../../components/Dialog';
 import { Pill } from '../../components/Pill';
 import { Card, Row, Stack } from '../../components/Stack';
 import { isolate } from '../../i18n/bidi';
@@ -29,6 +30,12 @@ export function WaitingCard({ document, onReject }: WaitingCardProps): ReactNode
   const approval = useDecision();
   const about = (action: string): string =>
     t('about', { action, document: kindName, name: userName });
+  // It cannot be undone, and the next card's button slides under a finger that taps twice.
+  const approve = async (): Promise<void> => {
+    const body = format.list([kindName, isolate(userName)]);
+    if (await confirm({ title: t('approveTitle'), body, yes: t('approve') }))
+      approval.mutate({ id });
+  };
   return (
     <Card>
       <Stack gap="none">
@@ -64,7 +71,7 @@ export function WaitingCard({ document, onReject }: WaitingCardProps): ReactNode
           small
           writes
           busy={approval.isPending}
-          onPress={() => approval.mutate({ id })}
+          onPress={() => void approve()}
           style={layout.grow}
         />
       </Row>

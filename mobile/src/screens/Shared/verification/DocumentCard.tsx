@@ -43,7 +43,9 @@ export function DocumentCard({ kind, document, user, today }: DocumentCardProps)
   const t = useVerificationText();
   const format = useFormat();
   const name = DOCUMENT_NAMES[kind][useLanguage()];
-  const { expiry, add, failure, progress, prompt } = useDocumentForm(kind, today);
+  // A new photo of the same licence has the same date; a renewed licence does not.
+  const sentExpiry = (document?.status !== 'approved' && document?.expiresOn) || '';
+  const { expiry, add, failure, progress, prompt } = useDocumentForm(kind, today, sentExpiry);
 
   const isLicence = kind === 'licence';
   const approvedUntil = isLicence ? user.licenceExpiresOn : null;

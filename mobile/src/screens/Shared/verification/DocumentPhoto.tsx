@@ -84,7 +84,7 @@ function Enlarged({ fileKey, name, onClose }: PhotoProps & { onClose: () => void
                   accessibilityLabel={name}
                   source={{ uri }}
                   resizeMode="contain"
-                  style={{ width, height: width * 1.4 }}
+                  style={{ width, height: width }}
                 />
               </ScrollView>
             </ScrollView>

@@ -68,7 +68,9 @@ export function VerificationScreen({ navigation, route }: ScreenProps<'Verificat
             ) : isWaiting ? (
               <Notice tone="waiting" icon="time-outline" text={t('waiting')} />
             ) : (
-              <Notice text={t(wantsToDrive ? 'toDrive' : 'toBook')} />
+              <Notice
+                text={t(wantsToDrive || user.activeRole === 'driver' ? 'toDrive' : 'toBook')}
+              />
             )}
             <Section title={t('identity')}>
               {card('id_front')}

@@ -18,9 +18,13 @@ interface DocumentForm {
   prompt: ReactNode;
 }
 
-export function useDocumentForm(kind: DocumentKind, today: string): DocumentForm {
+export function useDocumentForm(
+  kind: DocumentKind,
+  today: string,
+  sentExpiry: string,
+): DocumentForm {
   const { pick, prompt } = usePhotoPicker();
-  const [expiresOn, setExpiresOn] = useState('');
+  const [expiresOn, setExpiresOn] = useState(sentExpiry);
   const [dateProblem, setDateProblem] = useState<string>();
   const [progress, setProgress] = useState(0);
   const body = { kind, expiresOn };
