@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
   bar: {
     ...surfaces.field,
     marginHorizontal: space.gutter,
-    marginBottom: space.xs,
+    marginBottom: space.sm,
     padding: space.xs,
   },
   tab: {
