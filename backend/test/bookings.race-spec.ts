@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@sekka/contract';
 import { Dice } from '../src/demo/dice.js';
+import { TripWriter } from '../src/trips/trip-writer.js';
 import { act, book, outcome, stock } from './bookings/client.js';
 import { addPassenger, addTrip } from './support/fixtures.js';
 import { serverForFile } from './support/server.js';
@@ -29,6 +30,20 @@ test('one key sent to several trips at once books one of them', async () => {
     '201 confirmed': 1,
     '422 idempotency_key_reused': 5,
   });
+});
+
+test('a booking that waits out a change of vehicle keeps the new one', async () => {
+  const [trip, person] = [await addTrip(server), await addPassenger(server)];
+  const waiting = () => server.db.$queryRaw`
+    SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  let reply;
+  await server.transact(async (work) => {
+    await work.tx.vehicle.update({ where: { id: trip.vehicleId }, data: { make: 'Ford' } });
+    await server.get(TripWriter).vehicleChanged(work, trip.vehicleId);
+    reply = Promise.resolve(book(server, person, trip));
+    while ((await waiting()).length === 0);
+  });
+  expect((await reply).body.vehicle.make).toBe('Ford');
 });
 
 /** Trips whose seats, status or search rows disagree with their bookings. */

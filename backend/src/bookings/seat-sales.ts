@@ -10,7 +10,7 @@ import {
   mayDrive,
   type Party,
 } from '@sekka/contract';
-import { ApiError, found } from '../common/api-error.js';
+import { ApiError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { Database, type Work } from '../database/database.js';
 import type { Trip } from '../generated/client.js';
@@ -22,7 +22,7 @@ import { BookingReader } from './booking-reader.js';
 import { type Order, tripBookingRow } from './booking-row.js';
 import { BookingWriter } from './booking-writer.js';
 import { type BookingFacts, presentBooking } from './booking.view.js';
-import { holdParties, type SaleParties } from './sale-parties.js';
+import { type LockedSale, lockSale } from './sale-lock.js';
 
 type Wanted = BodyOf<typeof bookingsApi.create>;
 type Attempt = Pick<BookingFacts, 'idempotencyKey' | 'requestHash'>;
@@ -33,11 +33,11 @@ function fits(trip: Trip, party: Party): boolean {
   return hasRoomFor({ seatsOffered, seatsLeft: seatsOffered - seatsBooked, wholePrice }, party);
 }
 
-function checkTerms(trip: Trip, parties: SaleParties, order: Order & Wanted, now: Date): void {
+function checkTerms(trip: LockedSale, order: Order & Wanted, now: Date): void {
   if (trip.driverId === order.passengerId) throw new ApiError('own_trip');
-  if (!mayBook(parties.passenger)) throw new ApiError('verification_required');
+  if (!mayBook(trip.passenger)) throw new ApiError('verification_required');
   const onSale = ['published', 'full'].includes(statusAt(trip, now));
-  if (!onSale || !mayDrive(parties.driver, trip.travelDay.toISOString().slice(0, 10))) {
+  if (!onSale || !mayDrive(trip.driver, trip.travelDay.toISOString().slice(0, 10))) {
     throw new ApiError('booking_closed');
   }
   if (trip.version !== (order.expectedVersion ?? trip.version)) throw new ApiError('terms_changed');
@@ -72,23 +72,19 @@ export class SeatSales {
   }
 
   private async sell(work: Work, order: Order & Wanted, attempt: Attempt): Promise<BookingFacts> {
-    let parties = await holdParties(work, order.tripId, order.passengerId);
-    let trip = found(await this.trips.lock(work, order.tripId));
-    if (trip.version !== parties.version) {
-      parties = await holdParties(work, trip.id, order.passengerId);
-    }
+    let trip = await lockSale(work, order.tripId, order.passengerId);
     const now = this.clock.now();
-    checkTerms(trip, parties, order, now);
+    checkTerms(trip, order, now);
     const status = trip.instantBook ? 'confirmed' : 'pending';
-    const sale = { trip, vehicle: parties.vehicle, status, now } as const;
+    const sale = { trip, vehicle: trip.vehicle, status, now } as const;
     const row = { ...tripBookingRow(sale, order, this.regions), ...attempt };
     if (!fits(trip, order) && (await this.writer.expireOverdue(work, trip))) {
-      trip = found(await this.trips.lock(work, trip.id));
+      trip = await lockSale(work, trip.id, order.passengerId);
     }
     if (!fits(trip, order)) throw new ApiError('seats_unavailable');
     if (!(await this.ledger.add(work, row))) throw keyReused();
     await this.trips.moveSeats(work, trip, row.seatsHeld);
-    return { ...row, driver: parties.driver };
+    return { ...row, driver: trip.driver };
   }
 
   /** The booking that this key has already made; without one, the refusal stands. */
