@@ -138,6 +138,24 @@ describe('accepting', () => {
       vehicle: offer.vehicle,
       departAt: request.departAt.getTime() + minutes * MINUTE_MS,
     });
+  const bookedEarlier =
+    (minutes) =>
+    async ({ driver, vehicle }, { departAt }) => {
+      const earlier = await addRequest(server, {
+        departAt: departAt.getTime() - minutes * MINUTE_MS,
+      });
+      await accept(earlier.passenger, await addOffer(server, earlier, { driver, vehicle })).expect(
+        200,
+      );
+    };
+
+  test('books a vehicle whose earlier ride is over', async () => {
+    const request = await addRequest(server);
+    const offer = await addOffer(server, request);
+    await bookedEarlier(180)(offer, request);
+    await accept(request.passenger, offer).expect(200);
+  });
+
   test.each([
     [
       'the passenger is not verified',
@@ -163,6 +181,7 @@ describe('accepting', () => {
     ],
     ['the vehicle is on a trip', '409 vehicle_busy', tripFrom(-60)],
     ['the vehicle leaves on a trip before it could arrive', '409 vehicle_busy', tripFrom(60)],
+    ['the vehicle is on an earlier booked ride', '409 vehicle_busy', bookedEarlier(60)],
   ])('books nothing when %s', async (_, refusal, spoil) => {
     const request = await addRequest(server);
     const offer = await addOffer(server, request);

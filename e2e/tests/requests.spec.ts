@@ -101,7 +101,7 @@ test('acceptance 7: 800 is refused and 799 taken, live for the passenger', async
   await rivalBids(760);
   await expect(bidder.text('You were outbid.', 'هناك عرض أقل من عرضك.')).toBeVisible();
   await expect(offersOf(app)).toHaveText(priced(760, 799));
-  await bidder.page.getByRole('timer').scrollIntoViewIfNeeded();
+  await expect(bidder.page.getByRole('timer')).toBeInViewport();
   await bidder.check('outbid');
   await bidder.button('Withdraw offer', 'سحب العرض').click();
   await inDialog(bidder, 'Withdraw offer', 'سحب العرض').click();

@@ -1,11 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { type Booking, distanceKm, HOUR_MS, mayDrive } from '@sekka/contract';
+import { type Booking, mayDrive } from '@sekka/contract';
 import { BookingReader } from '../bookings/booking-reader.js';
 import { BookingWriter } from '../bookings/booking-writer.js';
 import { ApiError, found } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { Database, type Work } from '../database/database.js';
-import { isVehicleBusy } from '../fleet/commitments.js';
 import { tryLockVehicle } from '../fleet/own-vehicle.js';
 import type { TripRequest } from '../generated/client.js';
 import { RegionService } from '../region/region.service.js';
@@ -16,9 +15,7 @@ import { RequestClosing } from './request-closing.js';
 import { lockRequest } from './request-lock.js';
 import { RequestNews } from './request-news.js';
 import { OFFER_PARTS, type OfferFacts } from './request.view.js';
-
-/** A request names no arrival. Its ride lasts at least the straight line at this speed. */
-const FASTEST_KM_PER_HOUR = 100;
+import { isBusyFor } from './ride-clash.js';
 
 /** Turns one offer into a confirmed booking. */
 @Injectable()
@@ -77,21 +74,15 @@ export class AcceptanceService {
 
   private async requireAbleToDrive(
     work: Work,
-    { originCity, destCity, departAt, passengers }: TripRequest,
+    request: TripRequest,
     { driver, vehicle }: OfferFacts,
   ): Promise<void> {
     const standing = { ...driver, licenceExpiresOn: licenceDay(driver) };
-    const qualifies = mayDrive(standing, this.regions.dayOf(departAt));
-    if (!qualifies || !vehicle.active || vehicle.seats < passengers) {
+    const qualifies = mayDrive(standing, this.regions.dayOf(request.departAt));
+    if (!qualifies || !vehicle.active || vehicle.seats < request.passengers) {
       throw new ApiError('offer_unavailable');
     }
-    const km = distanceKm(
-      this.regions.city('originCity', originCity),
-      this.regions.city('destCity', destCity),
-    );
-    const arriveAt = new Date(departAt.getTime() + (km / FASTEST_KM_PER_HOUR) * HOUR_MS);
-    if (await isVehicleBusy(work, { vehicleId: vehicle.id, departAt, arriveAt }, undefined)) {
+    if (await isBusyFor(work, vehicle.id, request, this.regions))
       throw new ApiError('vehicle_busy');
-    }
   }
 }

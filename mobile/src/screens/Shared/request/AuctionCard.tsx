@@ -6,7 +6,7 @@ import { useRegion } from '../../../hooks/useRegion';
 import { useSecondsUntil } from '../../../hooks/useSecondsUntil';
 import { leftToRight } from '../../../i18n/bidi';
 import { useRequestText } from '../../../i18n/text/request';
-import { surfaces } from '../../../theme';
+import { space, surfaces } from '../../../theme';
 import { Figure } from './Figure';
 
 interface AuctionCardProps {
@@ -31,7 +31,7 @@ export function AuctionCard({ request, endsAt, receivedAt }: AuctionCardProps): 
     if (ended) void refresh(requestsApi.get);
   }, [ended]);
   return (
-    <Card style={surfaces.selected}>
+    <Card style={[surfaces.selected, { paddingVertical: space.sm }]}>
       <Row justify="space-between" align="flex-start" wrap>
         <Figure label={t('lowestBid')} variant="heading" color="accent" aria-live="polite">
           {request.lowestBid ? money(request.lowestBid) : t('noBids')}

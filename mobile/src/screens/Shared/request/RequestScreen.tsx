@@ -31,18 +31,18 @@ export function RequestScreen({ route }: ScreenProps<'Request'>): ReactNode {
       title={data ? <RouteTitle from={data.originCity} to={data.destCity} /> : t('request')}
       subtitle={data && format.dayAndTime(data.departAt)}
       actions={data && <RequestPill request={data} />}
+      // Pinned, so that it stays in view while bids are read or typed.
+      footer={
+        data?.takesOffers &&
+        data.endsAt && (
+          <AuctionCard request={data} endsAt={data.endsAt} receivedAt={query.dataUpdatedAt} />
+        )
+      }
     >
       <QueryView query={query}>
         {(request) => (
           <>
             {!request.takesOffers && <Outcome request={request} />}
-            {request.takesOffers && !!request.endsAt && (
-              <AuctionCard
-                request={request}
-                endsAt={request.endsAt}
-                receivedAt={query.dataUpdatedAt}
-              />
-            )}
             {request.side === 'passenger' ? (
               <PassengerView key={request.id} request={request} />
             ) : (
