@@ -38,7 +38,7 @@ describe('offering', () => {
     const [request, driver] = [await addRequest(server), await addBidder(server)];
     const { body: first } = await bid(driver, request, '٥٠٠', { message: 'Hello' }).expect(201);
     expect(offerSchema.strict().parse(first)).toMatchObject({ price: '500.00', version: 1 });
-    for (const _ of ['sent', 'sent again']) {
+    for (let sending = 0; sending < 2; sending += 1) {
       const { body } = await bid(driver, request, 650).expect(200);
       expect(body).toMatchObject({ id: first.id, price: '650.00', version: 2 });
     }

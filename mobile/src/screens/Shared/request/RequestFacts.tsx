@@ -7,6 +7,7 @@ import { useRegion } from '../../../hooks/useRegion';
 import { isolate } from '../../../i18n/bidi';
 import { useRequestText } from '../../../i18n/text/request';
 import { useTravelText } from '../../../i18n/text/travel';
+import { RequestPill } from './StatusPills';
 
 interface RequestFactsProps {
   request: RequestDetail;
@@ -21,6 +22,9 @@ export function RequestFacts({ request, children }: RequestFactsProps): ReactNod
   const { vehicleType, budget, notes } = request;
   return (
     <Card gap="sm">
+      <Fact label={t('request')}>
+        <RequestPill request={request} />
+      </Fact>
       <Fact label={t('passengersLabel')}>{request.passengers}</Fact>
       <Fact label={t('bookingType')}>
         {travel(request.private ? 'wholeVehicle' : 'sharedSeat')}

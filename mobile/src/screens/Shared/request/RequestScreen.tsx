@@ -11,7 +11,6 @@ import { AuctionCard } from './AuctionCard';
 import { DriverView } from './DriverView';
 import { Outcome } from './Outcome';
 import { PassengerView } from './PassengerView';
-import { RequestPill } from './StatusPills';
 import { useRequest } from './useRequest';
 
 export function RequestScreen({ route }: ScreenProps<'Request'>): ReactNode {
@@ -30,7 +29,6 @@ export function RequestScreen({ route }: ScreenProps<'Request'>): ReactNode {
     <Screen
       title={data ? <RouteTitle from={data.originCity} to={data.destCity} /> : t('request')}
       subtitle={data && format.dayAndTime(data.departAt)}
-      actions={data && <RequestPill request={data} />}
       // Pinned, so that it stays in view while bids are read or typed.
       footer={
         data?.takesOffers &&
