@@ -1,4 +1,4 @@
-import { JPEG } from '../../backend/test/support/uploads.js';
+import { choosePhoto } from './documents.js';
 import { homeOf } from './home.js';
 import { dayFromNow } from './results.js';
 
@@ -16,7 +16,11 @@ export function drivingOf(app) {
     saveDraft: app.button('Save draft', 'حفظ كمسودة'),
     /** A time three days from now, as a date field takes it. */
     at: (time) => `${dayFromNow(3)}T${time}`,
-    refusal: (en, ar) => app.page.getByRole('alert').filter({ hasText: app.say(en, ar) }),
+    refusal: (en, ar) =>
+      app.page
+        .getByRole('main')
+        .getByRole('alert')
+        .filter({ hasText: app.say(en, ar) }),
 
     async pickVehicle() {
       await app.button('Vehicle: Choose a vehicle', 'المركبة: اختر مركبة').click();
@@ -33,10 +37,7 @@ export function drivingOf(app) {
     },
 
     async addPhoto(number) {
-      await app.button('Add a photo', 'إضافة صورة').click();
-      const chooser = app.page.waitForEvent('filechooser');
-      await app.button('Choose from your photos', 'اختيار من الصور').click();
-      await (await chooser).setFiles({ name: 'van.jpg', mimeType: 'image/jpeg', buffer: JPEG });
+      await choosePhoto(app, app.button('Add a photo', 'إضافة صورة'));
       await app.button(`Remove photo ${number}`, `حذف الصورة ${number}`).waitFor();
     },
   };

@@ -59,9 +59,7 @@ test('acceptance 3: too many seats and unclear prices are named at their fields'
   await app.field('Time at Tanta (optional)', 'الموعد في طنطا (اختياري)').fill(form.at('12:00'));
   await form.seats.fill('15');
   await form.publish.click();
-  await expect(form.refusal('Too many seats: the vehicle has 14', 'سعة المركبة')).not.toHaveCount(
-    0,
-  );
+  await expect(form.refusal('Too many seats: the vehicle has 14', 'سعة المركبة')).toBeVisible();
   await expect(form.refusal('Stop times must run in order', 'مواعيد المحطات')).toBeVisible();
   await form.vehicle.scrollIntoViewIfNeeded();
   await app.check('trip-editor-top');
