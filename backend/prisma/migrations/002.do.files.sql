@@ -28,4 +28,5 @@ CREATE TABLE documents (
   CHECK ((kind = 'licence') = ("expiresOn" IS NOT NULL))
 );
 CREATE INDEX documents_by_user ON documents ("userId");
-CREATE INDEX documents_waiting ON documents ("createdAt", id) WHERE status = 'pending';
+-- Not partial: Prisma sends a status through a cast, which the planner cannot match to a predicate.
+CREATE INDEX documents_by_status ON documents (status, "createdAt", id);
