@@ -35,9 +35,9 @@ CREATE TABLE bookings (
   UNIQUE ("passengerId", "idempotencyKey")
 );
 CREATE INDEX bookings_by_passenger
-  ON bookings ("passengerId", (status IN ('pending', 'confirmed')), "boardAt", id);
+  ON bookings ("passengerId", ((status IN ('pending', 'confirmed'))::int), "boardAt", id);
 CREATE INDEX bookings_by_driver
-  ON bookings ("driverId", (status IN ('pending', 'confirmed')), "boardAt", id);
+  ON bookings ("driverId", ((status IN ('pending', 'confirmed'))::int), "boardAt", id);
 CREATE INDEX bookings_by_trip ON bookings ("tripId", "createdAt", id);
 CREATE INDEX bookings_to_answer ON bookings ("driverId", "dueAt") WHERE status = 'pending';
 CREATE INDEX bookings_to_expire ON bookings ("dueAt") WHERE status = 'pending';

@@ -8,15 +8,15 @@ export type BookingTab = keyof typeof TAB_ORDER;
 
 const { sql, raw, join, empty } = Prisma;
 
-/** The very expression of the indexes by passenger and by driver. */
-export const IS_LIVE = raw(`(status IN ('pending', 'confirmed'))`);
+/** As the indexes by passenger and by driver have it. The planner would rewrite a boolean. */
+export const IS_LIVE = raw(`(status IN ('pending', 'confirmed'))::int`);
 
 const position = z.tuple([instant, id]);
 
 function conditions(tab: BookingTab, now: Date): Prisma.Sql[] {
-  if (tab === 'upcoming') return [sql`${IS_LIVE} = true AND "dueAt" > ${now}`];
+  if (tab === 'upcoming') return [sql`${IS_LIVE} = 1 AND "dueAt" > ${now}`];
   return [
-    sql`${IS_LIVE} = false`,
+    sql`${IS_LIVE} = 0`,
     // Those that the sweep has yet to reach.
     sql`status = 'pending' AND "dueAt" <= ${now}`,
     sql`status = 'confirmed' AND "dueAt" <= ${now}`,

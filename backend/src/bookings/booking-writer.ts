@@ -56,7 +56,7 @@ export class BookingWriter {
     const coming = await work.tx.$queryRaw<Ids>`
       SELECT id FROM bookings
       WHERE ("passengerId" = ${userId}::uuid OR "driverId" = ${userId}::uuid)
-        AND ${IS_LIVE} = true AND "departAt" > ${now} AND "dueAt" > ${now}`;
+        AND ${IS_LIVE} = 1 AND "departAt" > ${now} AND "dueAt" > ${now}`;
     await work.tx.$executeRaw`
       SELECT FROM trips
       WHERE id IN (SELECT "tripId" FROM bookings WHERE id = ANY(${coming.map(({ id }) => id)}::uuid[]))
