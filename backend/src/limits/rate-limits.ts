@@ -26,7 +26,7 @@ export class RateLimits {
 
   constructor(@Inject(SETTINGS) settings: Settings, redis: RedisService) {
     if (!settings.RATE_LIMITS) return;
-    const storeClient = redis.connect({ enableOfflineQueue: false, commandTimeout: 500 });
+    const storeClient = redis.sender();
     for (const [name, limit] of Object.entries(RATE_LIMITS)) {
       const options = { ...limit, keyPrefix: `limit:${name}` };
       const own = new RateLimiterMemory(options);

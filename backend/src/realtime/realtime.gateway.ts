@@ -32,9 +32,7 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
   ) {}
 
   afterInit(io: Server): void {
-    // Commands wait out an outage: the adapter does not catch a rejected one.
-    const publisher = this.redis.connect({ maxRetriesPerRequest: null });
-    const subscriber = this.redis.connect({ maxRetriesPerRequest: null });
+    const [publisher, subscriber] = [this.redis.sender(), this.redis.listener()];
     if (publisher && subscriber) io.adapter(createAdapter(publisher, subscriber));
     io.use((socket: MemberSocket, next) => {
       this.identify(socket).then(
