@@ -1,5 +1,7 @@
 import type { SqlDriverAdapterFactory } from '@prisma/client/runtime/client';
 
+export const TRANSACTION_LIMIT_MS = 60_000;
+
 /** Runs a script of one or more statements, and gives the last one's rows. */
 export type RunScript = (sql: string) => Promise<{ rows: unknown[] }>;
 

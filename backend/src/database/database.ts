@@ -1,7 +1,7 @@
 import type { Log } from '../common/log.js';
 import { type Prisma, PrismaClient } from '../generated/client.js';
 import type { Settings } from '../settings/settings.js';
-import type { Connection } from './connection.js';
+import { type Connection, TRANSACTION_LIMIT_MS } from './connection.js';
 import { migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
 
@@ -21,7 +21,7 @@ export class Database {
   ) {
     this.client = new PrismaClient({
       adapter: connection.adapter,
-      transactionOptions: { maxWait: 14_000, timeout: 60_000 },
+      transactionOptions: { maxWait: 14_000, timeout: TRANSACTION_LIMIT_MS },
     });
   }
 

@@ -5,8 +5,8 @@ import type { RunScript } from './connection.js';
 
 const MIGRATION_LOCK = 7_355_001;
 
-/** All or nothing, and one server at a time. */
-export async function migrate(run: RunScript): Promise<void> {
+/** All or nothing, and one server at a time. After a failure, closing the connection undoes it. */
+export async function migrate(run: RunScript, upTo = 'max'): Promise<void> {
   const folder = packagePath('prisma/migrations').replaceAll('\\', '/');
   const postgrator = new Postgrator({
     driver: 'pg',
@@ -14,15 +14,14 @@ export async function migrate(run: RunScript): Promise<void> {
     newline: 'LF',
     execQuery: run,
   });
-  await run(`BEGIN; SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`);
   try {
+    await run(`BEGIN; SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`);
     if ((await postgrator.getDatabaseVersion()) > (await postgrator.getMaxVersion())) {
       throw new StartupError('The database was written by a newer Sekka; upgrade this server.');
     }
-    await postgrator.migrate();
+    await postgrator.migrate(upTo);
     await run('COMMIT');
   } catch (error) {
-    await run('ROLLBACK');
     if (error instanceof StartupError) throw error;
     throw new StartupError(`The database cannot be migrated: ${messageOf(error)}.`);
   }

@@ -3,7 +3,7 @@ import { PrismaPg } from '@prisma/adapter-pg';
 import pg from 'pg';
 import type { Log } from '../common/log.js';
 import { messageOf, StartupError } from '../common/startup-error.js';
-import type { Connection } from './connection.js';
+import { type Connection, TRANSACTION_LIMIT_MS } from './connection.js';
 
 /** SQL that starts with this is prepared once on each connection, not planned on each call. */
 export const PREPARED = '/* prepared */';
@@ -22,6 +22,10 @@ export function openPool(url: string, log: Log): pg.Pool {
     connectionTimeoutMillis: 10_000,
     // A connection's prepared plans go with it, so it outlasts a lull.
     idleTimeoutMillis: 300_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // A server that freezes or loses power would otherwise hold its locks against all the others.
+    idle_in_transaction_session_timeout: TRANSACTION_LIMIT_MS,
     // The adapter sends instants without a zone. Compiling costs more than any query here saves.
     options: '-c timezone=UTC -c jit=off',
   });
@@ -41,10 +45,12 @@ export function openPostgres(url: string, log: Log): Connection {
           `The database at DATABASE_URL cannot be reached: ${messageOf(error)}.`,
         );
       });
+      client.on('error', reportLoss(log));
       try {
         await use(async (sql) => ({ rows: [await client.query(sql)].flat().at(-1)?.rows ?? [] }));
       } finally {
-        client.release();
+        // Closing it also undoes a transaction that a script left open.
+        client.release(true);
       }
     },
     close: () => pool.end(),
