@@ -38,7 +38,7 @@ export default {
       ...node,
       displayName: 'postgres',
       // Races prove something only where there is more than one connection.
-      testMatch: [apiTests, '<rootDir>/backend/test/**/*.race-spec.ts'],
+      testMatch: [apiTests, '<rootDir>/backend/test/**/{*.race,killed.process}-spec.ts'],
       globals: { DATABASE: 'postgres' },
     },
     // These start and stop a PostgreSQL and a Redis of their own, with scripts/services.js.

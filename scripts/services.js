@@ -44,9 +44,15 @@ class Service {
     return this;
   }
 
-  async stop() {
-    // SIGINT makes both shut down without waiting for their clients.
-    if (this.#child?.kill('SIGINT')) await once(this.#child, 'exit');
+  /** SIGINT makes both shut down without waiting for their clients. */
+  async stop(signal = 'SIGINT') {
+    this.#child?.kill('SIGCONT');
+    if (this.#child?.kill(signal)) await once(this.#child, 'exit');
+  }
+
+  /** Leaves connections open and unanswered, until `stop`. */
+  freeze() {
+    this.#child.kill('SIGSTOP');
   }
 
   async remove() {
