@@ -70,6 +70,7 @@ test('each bad term is refused at its field', async () => {
     [{ departAt: at(-24) }, { departAt: 'departure_past' }],
     [{ departAt: at(9000), arriveAt: at(9003) }, { departAt: 'departure_too_far' }],
     [{ arriveAt: at(0) }, { arriveAt: 'arrival_before_departure' }],
+    [{ arriveAt: at(7 * 24 + 0.01) }, { arriveAt: 'trip_too_long' }],
     [{ destCity: 'Cairo' }, { destCity: 'same_city' }],
     [{ stops: ['zzzz'] }, { 'stops.0': 'unknown_city' }],
     [{ stops: ['tanta', 'طنطا'] }, { 'stops.1': 'repeated_city' }],
@@ -107,6 +108,9 @@ test('a vehicle is busy during its trips and booked offers, and no longer', asyn
   await (await addOffer(server, vehicle, at(10))).accept();
   expect(refusal(await during(9, 11))).toEqual(busy);
   await during(8, 10).expect(201);
+  // The booked ride to Suez takes over an hour, and under two.
+  expect(refusal(await during(11, 13))).toEqual(busy);
+  await during(12, 12 + 7 * 24).expect(201);
 });
 
 test('a draft is private until it is published, and when it is cancelled', async () => {

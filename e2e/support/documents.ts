@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
-import { drawCard } from '../../backend/dist/verification/sample-documents.js';
+import { drawCard } from '../../backend/dist/demo/sample-documents.js';
 
 export const samplePhoto = () => sharp(drawCard());
 

@@ -5,6 +5,7 @@ import { ApiError } from '../common/api-error.js';
 import { Database } from '../database/database.js';
 import type { User } from '../generated/client.js';
 import { Secret } from '../settings/secret.js';
+import { holdAccount, holdSession } from '../users/standing.js';
 import type { Caller } from './caller.js';
 import { Sessions } from './sessions.js';
 
@@ -26,13 +27,18 @@ export class Pins {
       await this.check(sessionId, oldHash, 'currentPin', body.currentPin);
     }
     const pinHash = await bcrypt.hash(this.secret.hash('pin', body.pin), BCRYPT_COST);
-    return this.db.transact(async ({ tx }) => {
+    return this.db.transact(async (work) => {
+      const { tx } = work;
+      await holdAccount(work, user.id);
       const { count } = await tx.session.updateMany({
         where: { id: sessionId, pinHash: oldHash },
         data: { pinHash },
       });
-      if (count === 0) throw ApiError.atFields({ currentPin: 'required' });
-      return tx.user.update({ where: { id: user.id, deletedAt: null }, data: { name: body.name } });
+      if (count === 0) {
+        await holdSession(work, sessionId);
+        throw ApiError.atFields({ currentPin: 'required' });
+      }
+      return tx.user.update({ where: { id: user.id }, data: { name: body.name } });
     });
   }
 

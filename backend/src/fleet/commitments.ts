@@ -22,36 +22,3 @@ export async function seatsPromised({ tx }: Work, vehicleId: string, now: Date):
         OR b.status = 'confirmed' AND b."departAt" > ${now})`;
   return Math.max(trips._max.seatsOffered ?? 0, offers?.party ?? 0);
 }
-
-interface Journey {
-  vehicleId: string;
-  departAt: Date;
-  arriveAt: Date;
-}
-
-/** Whether another trip overlaps the journey, or a booked offer leaves during it. */
-export async function isVehicleBusy(
-  { tx }: Work,
-  { vehicleId, departAt, arriveAt }: Journey,
-  ownTripId: string | undefined,
-): Promise<boolean> {
-  const clash =
-    (await tx.trip.findFirst({
-      where: {
-        vehicleId,
-        id: { not: ownTripId },
-        status: { in: ['published', 'full', 'departed'] },
-        arriveAt: { gt: departAt },
-        departAt: { lt: arriveAt },
-      },
-      select: { id: true },
-    })) ??
-    (await tx.offer.findFirst({
-      where: {
-        vehicleId,
-        booking: { status: 'confirmed', departAt: { gte: departAt, lt: arriveAt } },
-      },
-      select: { id: true },
-    }));
-  return clash !== null;
-}

@@ -6,6 +6,7 @@ import { Clock } from '../common/clock.js';
 import { Database, type Work } from '../database/database.js';
 import { Events } from '../realtime/events.js';
 import { RegionService } from '../region/region.service.js';
+import { holdAccount, holdSession } from '../users/standing.js';
 import { presentNotification } from './notification.view.js';
 
 export type NewNotification = Pick<
@@ -33,10 +34,14 @@ export class LocalPushChannel extends PushChannel {
   }
 
   async register({ sessionId, user }: Caller, device: DeviceDetails): Promise<void> {
-    await this.db.client.device.upsert({
-      where: { sessionId },
-      create: { sessionId, userId: user.id, ...device },
-      update: device,
+    await this.db.transact(async (work) => {
+      await holdAccount(work, user.id);
+      await holdSession(work, sessionId);
+      await work.tx.device.upsert({
+        where: { sessionId },
+        create: { sessionId, userId: user.id, ...device },
+        update: device,
+      });
     });
   }
 

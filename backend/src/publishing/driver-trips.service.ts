@@ -1,13 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import type { DashboardCounts, OwnTrip, Page, publishingApi, QueryOf } from '@sekka/contract';
-import { ApiError, found } from '../common/api-error.js';
+import { found } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { pageByTime } from '../common/paging.js';
 import { Database } from '../database/database.js';
 import type { Prisma, Trip } from '../generated/client.js';
 import { RegionService } from '../region/region.service.js';
-import { canonicalZone, dayIn, dayNumber, startOfDay } from '../region/zone.js';
+import { dayIn, dayNumber, startOfDay } from '../region/zone.js';
 import { countMatchingRequests } from '../requests/matching.js';
+import { readZone } from '../search/criteria.js';
 import { presentOwnTrip } from './own-trip.view.js';
 
 /** What drivers read of their own work. */
@@ -79,8 +80,7 @@ export class DriverTripsService {
   }
 
   private today(tz: string | undefined): { start: Date; end: Date } {
-    const zone = canonicalZone(tz ?? this.regions.region.timeZone);
-    if (zone === null) throw ApiError.atFields({ tz: 'bad_zone' });
+    const zone = readZone({ tz }, this.regions);
     const day = dayNumber(dayIn(zone, this.clock.now()));
     return { start: new Date(startOfDay(zone, day)), end: new Date(startOfDay(zone, day + 1)) };
   }

@@ -5,7 +5,7 @@ import { BookingWriter } from '../bookings/booking-writer.js';
 import { ApiError, found } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { Database, type Work } from '../database/database.js';
-import { isVehicleBusy } from '../fleet/commitments.js';
+import { isVehicleBusy } from '../fleet/clashes.js';
 import { lockOwnVehicle } from '../fleet/own-vehicle.js';
 import { idOfForm, takeTurn } from '../fleet/repeats.js';
 import type { Trip, User, Vehicle } from '../generated/client.js';
@@ -114,7 +114,7 @@ export class PublishingService {
     { draft, id }: { draft: boolean; id?: string },
   ): Promise<void> {
     requireSoundTerms(terms, vehicle, this.clock.now());
-    if (!draft && (await isVehicleBusy(work, terms, id))) {
+    if (!draft && (await isVehicleBusy(work, this.regions, vehicle.id, terms, id))) {
       throw ApiError.atFields({ vehicleId: 'vehicle_busy' });
     }
   }

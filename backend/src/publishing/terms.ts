@@ -1,6 +1,8 @@
 import {
   type BodyOf,
+  DAY_MS,
   departureProblem,
+  MAX_TRIP_DAYS,
   type ProblemTag,
   type publishingApi,
 } from '@sekka/contract';
@@ -74,7 +76,9 @@ export function requireSoundTerms(terms: TripTerms, vehicle: Vehicle, now: Date)
   const refusals: Refusals = {};
   const departure = departureProblem(terms.departAt, now);
   if (departure) refusals.departAt = departure;
-  if (terms.arriveAt <= terms.departAt) refusals.arriveAt = 'arrival_before_departure';
+  const lengthMs = terms.arriveAt.getTime() - terms.departAt.getTime();
+  if (lengthMs <= 0) refusals.arriveAt = 'arrival_before_departure';
+  if (lengthMs > MAX_TRIP_DAYS * DAY_MS) refusals.arriveAt = 'trip_too_long';
   if (terms.seatsOffered > vehicle.seats) refusals.seatsOffered = `too_many_seats:${vehicle.seats}`;
   Object.assign(refusals, stopRefusals(terms));
   if (Object.keys(refusals).length > 0) throw ApiError.atFields(refusals);

@@ -5,6 +5,7 @@ import { BookingWriter } from '../bookings/booking-writer.js';
 import { ApiError, found } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { Database, type Work } from '../database/database.js';
+import { isVehicleBusy } from '../fleet/clashes.js';
 import { tryLockVehicle } from '../fleet/own-vehicle.js';
 import type { TripRequest } from '../generated/client.js';
 import { RegionService } from '../region/region.service.js';
@@ -15,7 +16,6 @@ import { RequestClosing } from './request-closing.js';
 import { lockRequest } from './request-lock.js';
 import { RequestNews } from './request-news.js';
 import { OFFER_PARTS, type OfferFacts } from './request.view.js';
-import { isBusyFor } from './ride-clash.js';
 
 /** Turns one offer into a confirmed booking. */
 @Injectable()
@@ -82,7 +82,8 @@ export class AcceptanceService {
     if (!qualifies || !vehicle.active || vehicle.seats < request.passengers) {
       throw new ApiError('offer_unavailable');
     }
-    if (await isBusyFor(work, vehicle.id, request, this.regions))
+    if (await isVehicleBusy(work, this.regions, vehicle.id, request)) {
       throw new ApiError('vehicle_busy');
+    }
   }
 }

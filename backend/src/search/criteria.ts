@@ -39,7 +39,7 @@ export function readEnds(typed: Ends, regions: RegionService): Ends {
   return { origin, dest };
 }
 
-export function readZone({ tz }: FilterQuery, regions: RegionService): string {
+export function readZone({ tz }: Pick<FilterQuery, 'tz'>, regions: RegionService): string {
   const zone = tz === undefined ? regions.region.timeZone : canonicalZone(tz);
   if (zone === null) throw ApiError.atFields({ tz: 'bad_zone' });
   return zone;

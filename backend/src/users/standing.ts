@@ -19,6 +19,13 @@ export async function holdAccount({ tx }: Work, userId: string): Promise<User> {
   return user;
 }
 
+/** The caller's session, which cannot end until the transaction does. It follows `holdAccount`. */
+export async function holdSession({ tx }: Work, sessionId: string): Promise<void> {
+  const held = await tx.$queryRaw<unknown[]>`
+    SELECT id FROM sessions WHERE id = ${sessionId}::uuid FOR KEY SHARE`;
+  if (held.length === 0) throw new ApiError('unauthenticated');
+}
+
 export function requireMayBook(user: User): void {
   if (!mayBook(user)) throw new ApiError('verification_required');
 }

@@ -4,12 +4,11 @@ import { TripsModule } from '../trips/trips.module.js';
 import { DocumentsService } from './documents.service.js';
 import { ReviewService } from './review.service.js';
 import { Dossiers } from './dossiers.js';
-import { SampleDocuments } from './sample-documents.js';
 import { VerificationController } from './verification.controller.js';
 
 @Module({
   imports: [FilesModule, TripsModule],
   controllers: [VerificationController],
-  providers: [DocumentsService, Dossiers, ReviewService, SampleDocuments],
+  providers: [DocumentsService, Dossiers, ReviewService],
 })
 export class VerificationModule {}

@@ -1,5 +1,7 @@
 import { problem } from '../core/index.js';
 
+export const MAX_TRIP_DAYS = 7;
+
 export const publishingProblems = {
   too_many_seats: problem(
     422,
@@ -10,6 +12,11 @@ export const publishingProblems = {
     422,
     'The arrival must be after the departure',
     'يجب أن يكون الوصول بعد المغادرة',
+  ),
+  trip_too_long: problem(
+    422,
+    `The arrival must be within ${MAX_TRIP_DAYS} days of the departure`,
+    `يجب أن يكون الوصول خلال ${MAX_TRIP_DAYS} أيام من المغادرة`,
   ),
   repeated_city: problem(422, 'The route already has this city', 'هذه المدينة موجودة في المسار'),
   stop_time_order: problem(
