@@ -60,9 +60,9 @@ async function expectSharingToResume() {
   await driver.watch([]);
   await eventually(async () => {
     await book(first, passenger, trip).expect(201);
-    return (await driver.received()).some(({ type }) => type === 'booking.created');
+    const heard = (await driver.received()).some(({ type }) => type === 'booking.created');
+    return heard && (await askRedis('exists', `limit:account:${passenger.id}`)) === 1;
   });
-  expect(await askRedis('exists', `limit:account:${passenger.id}`)).toBe(1);
 }
 
 test('servers that start without Redis work alone, and share once it is there', async () => {

@@ -64,6 +64,7 @@ test('PostgreSQL comes back from a dump taken while the server runs', async () =
 
   postgres = await startPostgres();
   run('pg_restore', ['--no-owner', '--single-transaction', `--dbname=${postgres.url}`], dump);
+  run('psql', [postgres.url, '-c', 'VACUUM ANALYZE']);
   const server = await launch({ ...folder, DATABASE_URL: postgres.url }).ready();
   expect(await look(server)).toEqual(seen);
 }, 180_000);

@@ -12,6 +12,14 @@ export interface Work {
   afterCommit(effect: () => void | Promise<void>): void;
 }
 
+export async function connectTo(
+  { DATABASE_URL, DATA_DIR }: Settings,
+  log: Log,
+): Promise<Connection> {
+  if (DATABASE_URL) return openPostgres(DATABASE_URL, log);
+  return (await import('./embedded.js')).openEmbedded(DATA_DIR);
+}
+
 export class Database {
   readonly client: PrismaClient;
 
@@ -26,9 +34,7 @@ export class Database {
   }
 
   static async open(settings: Settings, log: Log): Promise<Database> {
-    const connection = settings.DATABASE_URL
-      ? openPostgres(settings.DATABASE_URL, log)
-      : await (await import('./embedded.js')).openEmbedded(settings.DATA_DIR);
+    const connection = await connectTo(settings, log);
     try {
       await connection.withScripts(migrate);
     } catch (error) {
