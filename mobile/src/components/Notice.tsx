@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { layout, radii, space, type Tone, tones } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -11,14 +11,18 @@ interface NoticeProps {
   icon?: IconName;
   /** A small button at its end. */
   action?: ReactNode;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A sentence set apart. A bad one is announced to screen readers. */
-export function Notice({ text, tone = 'info', icon, action }: NoticeProps): ReactNode {
+export function Notice({ text, tone = 'info', icon, action, style }: NoticeProps): ReactNode {
   const { color, ground } = tones[tone];
   const bad = tone === 'bad';
   return (
-    <Row role={bad ? 'alert' : undefined} style={[styles.notice, { backgroundColor: ground }]}>
+    <Row
+      role={bad ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: ground }, style]}
+    >
       <Icon
         name={icon ?? (bad ? 'alert-circle-outline' : 'information-circle-outline')}
         size={18}

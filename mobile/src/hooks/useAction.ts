@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { refreshOwnData } from '../api/queryClient';
-import { showFailure } from '../components/Toast';
+import { hideFailure, showFailure } from '../components/Toast';
 
 interface ActionOptions<Result, Input> {
   onSuccess?: (result: Result, input: Input) => void;
@@ -15,6 +15,7 @@ export function useAction<Result, Input = void>(
 ): UseMutationResult<Result, Error, Input> {
   return useMutation({
     mutationFn: write,
+    onMutate: hideFailure,
     onSuccess,
     onError,
     onSettled: () => void refreshOwnData(),

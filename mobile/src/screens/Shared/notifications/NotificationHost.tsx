@@ -5,7 +5,7 @@ import { call } from '../../../api/client';
 import { useOnline } from '../../../api/connection';
 import { isTransient } from '../../../api/failure';
 import { onServerEvent } from '../../../api/socket';
-import { showFailure, showToast } from '../../../components/Toast';
+import { showFailure, showToast, useToastEndsWithScreen } from '../../../components/Toast';
 import { useNotificationText } from '../../../i18n/text/notifications';
 import { onAlertTap, showAlert } from '../../../platform/alerts';
 import type { AlertTarget } from '../../../platform/alertTypes';
@@ -34,6 +34,7 @@ export function NotificationHost(): null {
   const word = useWording();
   const open = useOpenNotification();
   useDeviceRecord();
+  useToastEndsWithScreen();
 
   const show = useEffectEvent(async (notification: Notification): Promise<void> => {
     const { id, refType, refId } = notification;
