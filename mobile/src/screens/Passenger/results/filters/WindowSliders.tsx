@@ -35,7 +35,7 @@ function TimeSlider({ label, minutes, earliest, onChange }: TimeSliderProps): Re
   );
 }
 
-/** Both ends are minutes after midnight. An end that meets the other pushes it along. */
+/** Both ends are minutes after midnight. A window that ends before it starts crosses midnight. */
 export function WindowSliders({
   from,
   to,
@@ -46,20 +46,20 @@ export function WindowSliders({
   onChange: ChangeSearch;
 }): ReactNode {
   const t = useFiltersText();
+  // A window cannot be empty, so an end that lands on the other moves it by a step.
+  const setStart = (start: number): void =>
+    onChange(windowParams(start, start === to ? to + STEP : to));
+  const setEnd = (end: number): void =>
+    onChange(windowParams(end === from ? from - STEP : from, end));
   return (
     <>
-      <TimeSlider
-        label={t('earliest')}
-        minutes={from}
-        earliest={0}
-        onChange={(start) => onChange(windowParams(start, Math.max(to, start + STEP)))}
-      />
-      <TimeSlider
-        label={t('latest')}
-        minutes={to}
-        earliest={STEP}
-        onChange={(end) => onChange(windowParams(Math.min(from, end - STEP), end))}
-      />
+      <TimeSlider label={t('earliest')} minutes={from} earliest={0} onChange={setStart} />
+      <TimeSlider label={t('latest')} minutes={to} earliest={STEP} onChange={setEnd} />
+      <AppText variant="small" color="muted">
+        {from > to
+          ? t('overnight', { from: clockText(from), to: clockText(to) })
+          : t('overnightHint')}
+      </AppText>
     </>
   );
 }
