@@ -66,7 +66,7 @@ export function Choice<Value>({
           selected={option.value === value}
           disabled={disabled}
           onPress={() => onChange(option.value)}
-          style={[styles.option, options.length === 2 && styles.half]}
+          style={[styles.option, options.length === 2 ? styles.half : styles.snug]}
         />
       ))}
     </Row>
@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md + 2,
   },
   option: { flexGrow: 1 },
+  snug: { minWidth: TOUCH, paddingHorizontal: 6 },
   half: { flexBasis: '40%' },
 });

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, space, surfaces } from '../theme';
-import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Stack } from './Stack';
 import { Tap, type TapProps } from './Tap';
+import { Titled } from './Titled';
 
 interface ListRowProps extends TapProps {
   title: string;
@@ -19,14 +18,7 @@ export function ListRow({ title, detail, icon, end, style, ...rest }: ListRowPro
   return (
     <Tap {...rest} style={[styles.row, style]}>
       {icon && <Icon name={icon} size={22} color="accent" />}
-      <Stack gap="none" grow>
-        <AppText variant="strong">{title}</AppText>
-        {!!detail && (
-          <AppText variant="small" color="muted">
-            {detail}
-          </AppText>
-        )}
-      </Stack>
+      <Titled title={title} detail={detail} />
       {end ?? <Icon name="chevron-forward" size={18} color="muted" />}
     </Tap>
   );

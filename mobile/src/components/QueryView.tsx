@@ -1,6 +1,7 @@
 import type { QueryObserverBaseResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useOnline } from '../api/connection';
+import { isFailure } from '../api/failure';
 import { failureText } from '../i18n/failureText';
 import { useFormat } from '../i18n/format';
 import { useCommonText } from '../i18n/text/common';
@@ -10,12 +11,14 @@ import { Message, Skeleton } from './States';
 
 type Query<Data = unknown> = QueryObserverBaseResult<Data>;
 
-/** What stands in for data that is not there: offline, failed with Retry, or still loading. */
+/** What stands in for data that is not there: offline, missing, failed with Retry, or still loading. */
 export function Unloaded({ query, skeleton }: { query: Query; skeleton?: ReactNode }): ReactNode {
   const t = useCommonText();
   if (!useOnline())
     return <Message icon="cloud-offline-outline" title={t('offline')} hint={t('offlineHint')} />;
   if (!query.isError) return skeleton ?? <Skeleton />;
+  if (isFailure(query.error, 'not_found'))
+    return <Message icon="help-circle-outline" title={t('missing')} hint={t('missingHint')} />;
   return (
     <Message
       icon="alert-circle-outline"

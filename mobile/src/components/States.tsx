@@ -34,7 +34,11 @@ export function Message({
           {hint}
         </AppText>
       )}
-      {children}
+      {!!children && (
+        <Stack gap="sm" style={styles.next}>
+          {children}
+        </Stack>
+      )}
     </Stack>
   );
 }
@@ -50,4 +54,7 @@ export function Skeleton({ rows = 3, height = 96 }: { rows?: number; height?: nu
   );
 }
 
-const styles = StyleSheet.create({ message: { paddingVertical: space.xl } });
+const styles = StyleSheet.create({
+  message: { paddingVertical: space.xl },
+  next: { alignSelf: 'stretch', marginTop: space.md },
+});

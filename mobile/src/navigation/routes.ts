@@ -36,8 +36,8 @@ export type Routes = {
   MatchingRequests: undefined;
   Booking: { id: string };
   Request: { id: string };
-  /** `need` is `licence` for someone who was about to drive. */
-  Verification: Strings<'need'> | undefined;
+  /** `need` is `licence` for someone who was about to drive, on `day` if that is known. */
+  Verification: Strings<'need' | 'day'> | undefined;
   ReviewQueue: undefined;
   ChangePin: undefined;
 };

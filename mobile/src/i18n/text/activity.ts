@@ -35,6 +35,6 @@ export const useActivityText = defineText(
     Search: 'ابحث عن رحلة',
     PostRequest: 'انشر طلبًا',
     DriverTrips: 'اعرض رحلاتي',
-    MatchingRequests: 'اعرض الطلبات على خطوط سيري',
+    MatchingRequests: 'اعرض الطلبات على مساراتي',
   },
 );

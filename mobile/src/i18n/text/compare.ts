@@ -71,7 +71,7 @@ export const useCompareText = defineText(
     takes: 'المدة',
     stops: 'المحطات',
     seatsLeft: 'المقاعد المتبقية',
-    onBoard: 'التجهيزات',
+    onBoard: 'المزايا',
     booking: 'الحجز',
     askDriver: 'اسأل السائق',
     none: 'لا يوجد',

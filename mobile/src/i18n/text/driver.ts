@@ -2,7 +2,7 @@ import { defineText } from '../defineText';
 
 export const useDriverText = defineText(
   {
-    title: 'Your driving',
+    title: 'Driver dashboard',
     todayTrips: "Today's trips",
     pendingBookings: 'Pending bookings',
     matchingRequests: 'Matching requests',
@@ -25,7 +25,7 @@ export const useDriverText = defineText(
     title: 'لوحة السائق',
     todayTrips: 'رحلات اليوم',
     pendingBookings: 'حجوزات تنتظر ردك',
-    matchingRequests: 'طلبات على مساراتك',
+    matchingRequests: 'طلبات مطابقة',
     liveAuctions: 'مزادات جارية',
     mustVerify: 'لتنشر الرحلات وتقدّم العروض، وثّق هويتك ورخصة قيادة سارية.',
     verify: 'وثّق الآن',

@@ -11,7 +11,6 @@ export const usePhotoText = defineText(
     openSettings: 'Open Settings',
     cameraFailed: 'The camera could not be opened. Choose from your photos instead.',
     unreadable: 'This file could not be read as a photo. Choose a JPEG or PNG.',
-    uploading: 'Uploading',
   },
   {
     title: 'إضافة صورة',
@@ -22,6 +21,5 @@ export const usePhotoText = defineText(
     openSettings: 'فتح الإعدادات',
     cameraFailed: 'تعذّر فتح الكاميرا. اختر من صورك بدلًا من ذلك.',
     unreadable: 'تعذّرت قراءة هذا الملف كصورة. اختر صورة بصيغة JPEG أو PNG.',
-    uploading: 'جارٍ الرفع',
   },
 );

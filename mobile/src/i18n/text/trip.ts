@@ -50,7 +50,7 @@ export const useTripText = defineText(
     bookByHint: 'Booking closes when the vehicle leaves %{city}.',
     instant: 'Instant booking',
     instantHint: 'Your booking is confirmed at once.',
-    driverAccepts: 'Driver accepts',
+    driverAccepts: "Needs the driver's approval",
     driverAcceptsHint: 'Your seats are held until the driver answers.',
     vehicle: 'Vehicle',
     driver: 'Driver',

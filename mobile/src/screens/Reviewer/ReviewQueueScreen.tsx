@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { reviewApi, type WaitingDocument } from '@sekka/contract';
 import { type ReactNode, useState } from 'react';
 import { useApiPages } from '../../api/queries';
@@ -13,10 +14,12 @@ import { WaitingCard } from './WaitingCard';
 export function ReviewQueueScreen(): ReactNode {
   const t = useReviewText();
   const isBarred = useMe().data?.roles.includes('reviewer') === false;
+  // No event announces a new document, so the queue is read again whenever it is returned to.
+  const isFocused = useIsFocused();
   const queue = useApiPages(
     reviewApi.queue,
     {},
-    { saved: false, staleTime: 0, enabled: !isBarred },
+    { saved: false, staleTime: 0, enabled: isFocused && !isBarred },
   );
   const [rejecting, setRejecting] = useState<WaitingDocument | null>(null);
   if (isBarred) {

@@ -19,9 +19,7 @@ export function MatchingRequestsScreen({ navigation }: ScreenProps<'MatchingRequ
     <Screen
       title={t('matching')}
       scrolls={unverified}
-      actions={
-        <IconButton icon="git-branch-outline" label={t('savedRoutes')} onPress={openRoutes} />
-      }
+      actions={<IconButton icon="map-outline" label={t('savedRoutes')} onPress={openRoutes} />}
     >
       {unverified ? (
         <Message icon="shield-outline" title={t('verifyFirst')} hint={t('verifyHint')}>

@@ -5,6 +5,7 @@ import { useOnline } from '../../../api/connection';
 import { useApiPages } from '../../../api/queries';
 import { AppText } from '../../../components/AppText';
 import { Button, IconButton } from '../../../components/Button';
+import { RouteEnds } from '../../../components/city/RouteEnds';
 import { PagedList } from '../../../components/PagedList';
 import { RouteTitle } from '../../../components/RouteTitle';
 import { Screen } from '../../../components/Screen';
@@ -15,7 +16,6 @@ import { useAction } from '../../../hooks/useAction';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useRegion } from '../../../hooks/useRegion';
 import { useDriverText } from '../../../i18n/text/driver';
-import { RouteEnds } from './RouteEnds';
 
 function RouteRow({ route }: { route: SavedRoute }): ReactNode {
   const t = useDriverText();

@@ -1,6 +1,7 @@
 import type { OwnTrip, OwnVehicle } from '@sekka/contract';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
+import { RouteEnds } from '../../../components/city/RouteEnds';
 import { TextField } from '../../../components/Field';
 import { ToggleRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
@@ -11,7 +12,6 @@ import { useFormText } from '../../../i18n/text/form';
 import { usePublishingText } from '../../../i18n/text/publishing';
 import { DateField } from '../../../platform/DateField';
 import { layout } from '../../../theme';
-import { RouteEnds } from '../routes/RouteEnds';
 import { VehicleField } from '../vehicles/VehicleField';
 import { StopFields } from './StopFields';
 import { useTripForm } from './useTripForm';

@@ -3,11 +3,10 @@ import { type OwnTrip, publishingApi } from '@sekka/contract';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { call } from '../../../api/client';
-import { isFailure } from '../../../api/failure';
 import { remember } from '../../../api/queries';
 import { showToast } from '../../../components/Toast';
 import { type ApiForm, useApiForm } from '../../../hooks/useApiForm';
-import { dayOf, formatAmount, useFormat } from '../../../i18n/format';
+import { formatAmount } from '../../../i18n/format';
 import { usePublishingText } from '../../../i18n/text/publishing';
 import type { Navigation } from '../../../navigation/routes';
 import { useDriverStanding } from './useDriverStanding';
@@ -58,9 +57,8 @@ interface TripForm {
 
 export function useTripForm(trip: OwnTrip | undefined): TripForm {
   const t = usePublishingText();
-  const format = useFormat();
   const navigation = useNavigation<Navigation>();
-  const { mustVerify, licenceExpiresOn, verify } = useDriverStanding();
+  const { mustVerify, verify, verifyIfRefused } = useDriverStanding();
   const [formKey] = useState(randomUUID);
 
   const form: ApiForm<TripValues> = useApiForm({
@@ -83,14 +81,7 @@ export function useTripForm(trip: OwnTrip | undefined): TripForm {
       if (trip) navigation.popTo('DriverTrip', { id });
       else navigation.replace('DriverTrip', { id });
     },
-    onFailure: (error) => {
-      if (!isFailure(error, 'verification_required')) return false;
-      if (licenceExpiresOn && licenceExpiresOn < dayOf(form.values.departAt)) {
-        showToast(t('licenceEnds', { day: format.fullDate(licenceExpiresOn) }), 'waiting');
-      }
-      verify();
-      return true;
-    },
+    onFailure: (error) => verifyIfRefused(error, form.values.departAt),
   });
 
   const submitAs = (draft: boolean): void => {

@@ -5,11 +5,11 @@ import { remember } from '../../../api/queries';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Choice } from '../../../components/Chip';
-import { CityField } from '../../../components/city/CityField';
+import { RouteEnds } from '../../../components/city/RouteEnds';
 import { TextField } from '../../../components/Field';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { Row, Stack } from '../../../components/Stack';
+import { Stack } from '../../../components/Stack';
 import { Stepper } from '../../../components/Stepper';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useRegion } from '../../../hooks/useRegion';
@@ -19,7 +19,6 @@ import { useRequestText } from '../../../i18n/text/request';
 import { useTravelText } from '../../../i18n/text/travel';
 import type { ScreenProps } from '../../../navigation/routes';
 import { DateField } from '../../../platform/DateField';
-import { layout } from '../../../theme';
 import { toRequestBody, valuesFromSearch } from './requestValues';
 
 export function PostRequestScreen({ route, navigation }: ScreenProps<'PostRequest'>): ReactNode {
@@ -47,20 +46,7 @@ export function PostRequestScreen({ route, navigation }: ScreenProps<'PostReques
       footer={<Button label={t('post')} writes busy={busy} onPress={submit} />}
     >
       <Stack gap="sm">
-        <Row align="stretch">
-          <CityField
-            label={travel('from')}
-            {...field('originCity')}
-            exclude={[values.destCity]}
-            style={layout.grow}
-          />
-          <CityField
-            label={travel('to')}
-            {...field('destCity')}
-            exclude={[values.originCity]}
-            style={layout.grow}
-          />
-        </Row>
+        <RouteEnds origin={field('originCity')} dest={field('destCity')} />
         <DateField label={words('departure')} mode="datetime" {...field('departAt')} />
         <Stepper label={words('passengersLabel')} max={LIMITS.seats} {...field('passengers')} />
         <Choice

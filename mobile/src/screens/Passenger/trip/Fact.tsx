@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
-import { Row, Stack } from '../../../components/Stack';
+import { Row } from '../../../components/Stack';
+import { Titled } from '../../../components/Titled';
 import { type ColorName, colors } from '../../../theme';
 
 interface FactProps {
@@ -19,14 +19,7 @@ export function Fact({ icon, color = 'accent', title, detail }: FactProps): Reac
       <View style={{ paddingTop: 2 }}>
         <Icon name={icon} color={color} />
       </View>
-      <Stack gap="none" grow>
-        <AppText variant="strong">{title}</AppText>
-        {!!detail && (
-          <AppText variant="small" color="muted">
-            {detail}
-          </AppText>
-        )}
-      </Stack>
+      <Titled title={title} detail={detail} />
     </Row>
   );
 }

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ActiveRole, ActivityTab } from '@sekka/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import type { IconName } from '../../../components/Icon';
 import { Message } from '../../../components/States';
 import { useMe } from '../../../hooks/useMe';
 import { useActivityText } from '../../../i18n/text/activity';
 import type { Navigation } from '../../../navigation/routes';
-import { space } from '../../../theme';
 
 type NextStep = 'Search' | 'PostRequest' | 'DriverTrips' | 'MatchingRequests';
 
@@ -26,9 +24,7 @@ export function EmptyTab({ tab }: { tab: ActivityTab }): ReactNode {
   const next = EMPTY[tab][useMe().data?.activeRole ?? 'passenger'];
   return (
     <Message icon={EMPTY[tab].icon} title={t(`${tab}Empty`)} hint={t(`${tab}Hint`)}>
-      <Button label={t(next)} onPress={() => navigation.navigate(next)} style={styles.next} />
+      <Button label={t(next)} onPress={() => navigation.navigate(next)} />
     </Message>
   );
 }
-
-const styles = StyleSheet.create({ next: { alignSelf: 'stretch', marginTop: space.md } });

@@ -3,28 +3,19 @@ import { hasExpired, type User } from '@sekka/contract';
 import type { ReactNode } from 'react';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { Pill } from '../../../components/Pill';
 import { Section } from '../../../components/Section';
 import { Row } from '../../../components/Stack';
 import { useProfileText } from '../../../i18n/text/profile';
 import { useVerificationText } from '../../../i18n/text/verification';
 import type { Navigation } from '../../../navigation/routes';
 import { useToday } from '../../Passenger/search/useToday';
+import { DocumentPill } from '../verification/DocumentPill';
 
-const STATES = {
-  none: { word: 'missing', tone: 'muted' },
-  pending: { word: 'pending', tone: 'waiting' },
-  verified: { word: 'approved', tone: 'good' },
-  rejected: { word: 'rejected', tone: 'bad' },
-  expired: { word: 'expired', tone: 'bad' },
-} as const;
-
-function Status({ status }: { status: keyof typeof STATES }): ReactNode {
-  const verification = useVerificationText();
-  const { word, tone } = STATES[status];
+function Status({ status }: { status: User['idStatus'] | 'expired' }): ReactNode {
+  const state = status === 'none' ? 'missing' : status === 'verified' ? 'approved' : status;
   return (
     <Row gap="xs">
-      <Pill tone={tone} label={verification(word)} />
+      <DocumentPill state={state} />
       <Icon name="chevron-forward" size={18} color="muted" />
     </Row>
   );

@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { highestNextBid, type Offer, type RequestDetail, requestsApi } from '@sekka/contract';
 import type { ReactNode } from 'react';
 import { call } from '../../../api/client';
-import { isFailure } from '../../../api/failure';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/Field';
@@ -13,7 +11,7 @@ import { useRegion } from '../../../hooks/useRegion';
 import { formatAmount } from '../../../i18n/format';
 import { useFormText } from '../../../i18n/text/form';
 import { useOfferText } from '../../../i18n/text/offer';
-import type { Navigation } from '../../../navigation/routes';
+import { useDriverStanding } from '../../Driver/trips/useDriverStanding';
 import { VehicleField } from '../../Driver/vehicles/VehicleField';
 
 interface OfferFormProps {
@@ -26,7 +24,7 @@ export function OfferForm({ request, offer }: OfferFormProps): ReactNode {
   const t = useOfferText();
   const formText = useFormText();
   const { money } = useRegion();
-  const navigation = useNavigation<Navigation>();
+  const { verifyIfRefused } = useDriverStanding();
   const { field, text, submit, busy } = useApiForm({
     schema: requestsApi.makeOffer.body,
     defaults: {
@@ -37,11 +35,7 @@ export function OfferForm({ request, offer }: OfferFormProps): ReactNode {
     toBody: (values) => values,
     send: (body) => call(requestsApi.makeOffer, { id: request.id, body }),
     onSaved: () => showToast(t('sent')),
-    onFailure: (error) => {
-      const unverified = isFailure(error, 'verification_required');
-      if (unverified) navigation.navigate('Verification', { need: 'licence' });
-      return unverified;
-    },
+    onFailure: (error) => verifyIfRefused(error, request.departAt),
   });
   const revises = offer?.status === 'active';
   const price = text('price');

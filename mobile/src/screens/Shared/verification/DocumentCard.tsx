@@ -11,7 +11,6 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
-import { Pill } from '../../../components/Pill';
 import { Card, Row, Stack } from '../../../components/Stack';
 import { isolate } from '../../../i18n/bidi';
 import { useFormat } from '../../../i18n/format';
@@ -19,14 +18,15 @@ import { useLanguage } from '../../../i18n/language';
 import { useVerificationText } from '../../../i18n/text/verification';
 import { DateField } from '../../../platform/DateField';
 import { DocumentPhoto, photoFrame } from './DocumentPhoto';
+import { DocumentPill } from './DocumentPill';
 import { useDocumentForm } from './useDocumentForm';
 
-const STATES = {
-  missing: { tone: 'muted', action: 'add' },
-  pending: { tone: 'waiting', action: 'replace' },
-  rejected: { tone: 'bad', action: 'replace' },
-  approved: { tone: 'good', action: 'renew' },
-  expired: { tone: 'bad', action: 'renew' },
+const ACTIONS = {
+  missing: 'add',
+  pending: 'replace',
+  rejected: 'replace',
+  approved: 'renew',
+  expired: 'renew',
 } as const;
 
 const THUMB = { width: 88, height: 60 };
@@ -53,9 +53,8 @@ export function DocumentCard({ kind, document, user, today }: DocumentCardProps)
   const isVerified = (isLicence ? user.driverStatus : user.idStatus) === 'verified';
   const status = document?.status ?? (isVerified ? 'approved' : 'missing');
   const state = status === 'approved' && lapsed ? 'expired' : status;
-  const { tone, action } = STATES[state];
   const label =
-    progress === null ? t(action) : t('sending', { percent: Math.round(progress * 100) });
+    progress === null ? t(ACTIONS[state]) : t('sending', { percent: Math.round(progress * 100) });
 
   return (
     <Card role="group" aria-label={name}>
@@ -69,7 +68,7 @@ export function DocumentCard({ kind, document, user, today }: DocumentCardProps)
         )}
         <Stack gap="xs" align="flex-start" grow>
           <AppText variant="strong">{name}</AppText>
-          <Pill label={t(state)} tone={tone} />
+          <DocumentPill state={state} />
         </Stack>
       </Row>
       {!!document?.reason && (

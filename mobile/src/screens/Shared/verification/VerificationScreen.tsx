@@ -14,6 +14,7 @@ import { QueryView, Unloaded } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { useMe } from '../../../hooks/useMe';
+import { useFormat } from '../../../i18n/format';
 import { useCommonText } from '../../../i18n/text/common';
 import { useVerificationText } from '../../../i18n/text/verification';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -23,6 +24,7 @@ import { DocumentCard } from './DocumentCard';
 export function VerificationScreen({ navigation, route }: ScreenProps<'Verification'>): ReactNode {
   const t = useVerificationText();
   const common = useCommonText();
+  const format = useFormat();
   const today = useToday();
   const me = useMe();
   const documents = useApiQuery(documentsApi.list, {}, { saved: false });
@@ -36,7 +38,8 @@ export function VerificationScreen({ navigation, route }: ScreenProps<'Verificat
   }
 
   const wantsToDrive = route.params?.need === 'licence';
-  const canDrive = mayDrive(user, today);
+  const drivesToday = mayDrive(user, today);
+  const canDrive = drivesToday && mayDrive(user, route.params?.day ?? today);
   const isMet = wantsToDrive ? canDrive : mayBook(user);
 
   const newest = (kind: DocumentKind): IdentityDocument | undefined =>
@@ -47,6 +50,19 @@ export function VerificationScreen({ navigation, route }: ScreenProps<'Verificat
     (mayBook(user) || (isSent('id_front') && isSent('id_back'))) &&
     (!wantsToDrive || isSent('licence')) &&
     documents.data?.items.some(({ status }) => status === 'pending');
+  const verdict = (): ReactNode => {
+    if (isMet)
+      return (
+        <Notice tone="good" icon="shield-checkmark" text={t(canDrive ? 'mayDrive' : 'mayBook')} />
+      );
+    if (isWaiting) return <Notice tone="waiting" icon="time-outline" text={t('waiting')} />;
+    if (drivesToday && user.licenceExpiresOn) {
+      const date = format.fullDate(user.licenceExpiresOn);
+      return <Notice tone="waiting" text={t('licenceEnds', { date })} />;
+    }
+    if (mayBook(user)) return <Notice text={t('licenceOnly')} />;
+    return <Notice text={t(wantsToDrive || user.activeRole === 'driver' ? 'toDrive' : 'toBook')} />;
+  };
   const card = (kind: DocumentKind): ReactNode => (
     <DocumentCard kind={kind} document={newest(kind)} user={user} today={today} />
   );
@@ -59,19 +75,7 @@ export function VerificationScreen({ navigation, route }: ScreenProps<'Verificat
       <QueryView query={documents}>
         {() => (
           <>
-            {isMet ? (
-              <Notice
-                tone="good"
-                icon="shield-checkmark"
-                text={t(canDrive ? 'mayDrive' : 'mayBook')}
-              />
-            ) : isWaiting ? (
-              <Notice tone="waiting" icon="time-outline" text={t('waiting')} />
-            ) : (
-              <Notice
-                text={t(wantsToDrive || user.activeRole === 'driver' ? 'toDrive' : 'toBook')}
-              />
-            )}
+            {verdict()}
             <Section title={t('identity')}>
               {card('id_front')}
               {card('id_back')}

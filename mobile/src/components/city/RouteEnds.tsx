@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { CityField } from '../../../components/city/CityField';
-import type { BoundField } from '../../../hooks/useApiForm';
-import { useTravelText } from '../../../i18n/text/travel';
+import type { BoundField } from '../../hooks/useApiForm';
+import { useTravelText } from '../../i18n/text/travel';
+import { CityField } from './CityField';
 
 interface RouteEndsProps {
   origin: BoundField<string>;
