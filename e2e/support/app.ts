@@ -33,6 +33,22 @@ export class App {
     return this.page.getByLabel(this.say(en, ar), { exact: true }).filter({ visible: true });
   }
 
+  back() {
+    return this.button('Back', 'رجوع').click();
+  }
+
+  /** A button of the open dialog, whose name the screen beneath may use too. */
+  inDialog(en, ar = en) {
+    return this.page
+      .getByRole('dialog')
+      .getByRole('button', { name: this.say(en, ar), exact: true });
+  }
+
+  /** What the device has saved of the server's data. */
+  saved() {
+    return this.page.evaluate(() => localStorage.getItem('sekka.cache') ?? '');
+  }
+
   /** A cold start at `path`, on a device where `person` signed in earlier. */
   async open(person, path = '/') {
     await this.server.call(person, 'POST', '/auth/pin', { pin: PIN, currentPin: PIN });

@@ -76,7 +76,7 @@ test('acceptance 11: offline, My Activity shows its bookings and Book is disable
   await expect(app.button('Book', 'احجز')).toBeEnabled();
 
   // More than the cache keeps of other records, the oldest first, and My Activity is never opened.
-  const stored = () => page.evaluate(() => localStorage.getItem('sekka.cache'));
+  const stored = () => app.saved();
   const next = await bookTrip(server, person, { destCity: 'luxor' });
   await expect.poll(stored).toContain(next.trip.driver.phone);
   let last;

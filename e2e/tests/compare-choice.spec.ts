@@ -43,7 +43,7 @@ test('a choice lasts across days and restarts, holds three, and keeps to its rou
   await app.button('Compare', 'قارن').click();
   await expect(app.page.getByRole('columnheader')).toContainText(['08:00', '09:00', '10:00']);
   await app.button(/^Remove the 10:00/, /^أزل رحلة 10:00/).click();
-  await app.button('Back', 'رجوع').click();
+  await app.back();
   await expect(tick(app, 'Dina')).not.toBeChecked();
   await expect(app.text('2 trips selected', 'اخترت رحلتين')).toBeVisible();
   await app.button('Clear the selection', 'مسح الاختيار').click();
@@ -83,7 +83,7 @@ test('results catch up in place, and open a trip with no answer from the server'
   await expect(app.text('Almaza terminal')).toBeVisible();
   await expect(app.page.getByRole('listitem')).toContainText(['10:00', '13:00']);
   await expect(app.button(/Book.*offline/, /احجز.*غير متصل/)).toBeDisabled();
-  await app.button('Back', 'رجوع').click();
+  await app.back();
 
   await card(app, 'Amr').getByRole('button').click();
   await app.button('See similar trips', 'اعرض رحلات مشابهة').click();

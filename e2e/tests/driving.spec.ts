@@ -1,5 +1,6 @@
 import { drivingOf, loseNextReply } from '../support/driving.js';
 import { addDriver, addPassenger, addTrip, addVehicle } from '../support/records.js';
+import { dayFromNow } from '../support/results.js';
 import { expect, test } from '../support/test.js';
 
 test('acceptance 2: Publish sends an unverified driver to Verification, and keeps the form', async ({
@@ -17,11 +18,11 @@ test('acceptance 2: Publish sends an unverified driver to Verification, and keep
   await form.seatPrice.fill('175');
   await form.publish.click();
   await expect(app.page).toHaveURL(/verification\?need=licence/);
-  await app.button('Back', 'رجوع').click();
+  await app.back();
   await expect(form.seatPrice).toHaveValue('175');
   expect(await server.db.trip.count()).toBe(0);
 
-  await app.button('Back', 'رجوع').click();
+  await app.back();
   await app.button('Keep editing', 'متابعة التعديل').click();
   await form.saveDraft.click();
   await expect(form.refusal('This is required', 'هذا الحقل مطلوب')).toHaveCount(6);
@@ -39,6 +40,29 @@ test('acceptance 2: Publish sends an unverified driver to Verification, and keep
   await form.publish.click();
   await expect(app.button('Cancel trip', 'إلغاء الرحلة')).toBeVisible();
   expect(await server.db.trip.findMany()).toMatchObject([{ status: 'published', version: 1 }]);
+});
+
+test('a licence that expires before the trip is named, and is no reason to continue', async ({
+  app,
+  server,
+}) => {
+  const driver = await addDriver(server, { licenceExpiresOn: new Date(dayFromNow(1)) });
+  const { id } = await addVehicle(server, await addDriver(server));
+  await addVehicle(server, driver);
+  const form = drivingOf(app);
+  await app.open(driver, '/driver/trip');
+  await form.pickVehicle();
+  await form.fillTrip();
+  await form.publish.click();
+  await expect(app.text('before this trip', 'قبل موعد الرحلة')).toBeVisible();
+  await expect(app.button('Continue', 'متابعة')).toHaveCount(0);
+  await app.check('licence-ends');
+  await app.back();
+  await expect(form.seatPrice).toHaveValue('180');
+
+  await app.visit(`/driver/vehicle?id=${id}`);
+  await expect(app.text('belong to another account', 'يخص حسابًا آخر')).toBeVisible();
+  await app.check('not-yours');
 });
 
 test('acceptance 3: too many seats and unclear prices are named at their fields', async ({

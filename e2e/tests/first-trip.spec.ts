@@ -16,7 +16,7 @@ test('a new number becomes a verified driver, and a passenger finds their first 
   await app.signUp(newPhone(), 'Hany Farouk');
   await app.menu('Profile', 'حسابي');
   await app.role('radio', 'Driver', 'سائق').click();
-  await app.button('Back', 'رجوع').click();
+  await app.back();
 
   const trip = drivingOf(app);
   await app.button('New trip', 'رحلة جديدة').click();

@@ -34,7 +34,7 @@ test('name, photo and role are saved, and cannot be changed offline', async ({ a
 
   const create = { width: 300, height: 300, channels: 3, background: 'teal' } as const;
   const buffer = await sharp({ create }).png().toBuffer();
-  await app.button('Add a photo', 'أضف صورة').click();
+  await app.button('Add a photo', 'إضافة صورة').click();
   const chooser = page.waitForEvent('filechooser');
   await app.button('Choose from your photos', 'اختيار من الصور').click();
   await (await chooser).setFiles({ name: 'me.png', mimeType: 'image/png', buffer });

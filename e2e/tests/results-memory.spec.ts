@@ -44,7 +44,7 @@ test('a long list pages, and Back keeps its filters and its place', async ({ app
   await expect(page).toHaveURL(/\/trips\//);
   await expect(cards(app)).toHaveCount(0);
   await page.waitForTimeout(500);
-  await app.button('Back', 'رجوع').click();
+  await app.back();
   await expect.poll(() => card(app, 'Driver36').boundingBox()).toEqual(place);
   expect(linkParams(page)).toMatchObject({ date: day, amenities: 'ac' });
   await expect(dayTile(app, day)).toBeInViewport({ ratio: 0.99 });
@@ -139,6 +139,20 @@ test('a failing, slow or offline search never shows the wrong trips', async ({ a
   await app.check('results-offline');
   await page.context().setOffline(false);
   await expect(app.text(/Last updated/, /آخر تحديث/)).toBeHidden();
+});
+
+test('a search that gets no answer times out, and Retry finds the trips', async ({
+  app,
+  server,
+}) => {
+  const day = dayFromNow(3);
+  await addRide(server, 'Karim', day, '07:30');
+  await app.page.route(searchOf(day), () => {}, { times: 1 });
+  await app.open(await addPerson(server), searchLink(day));
+  await expect(app.text('took too long', 'تأخر الخادم')).toBeVisible({ timeout: 45_000 });
+  await expect(app.text('No trips found', 'لم نجد رحلات')).toHaveCount(0);
+  await app.button('Retry', 'إعادة المحاولة').click();
+  await expectCards(app, ['Karim']);
 });
 
 test('seats, prices and cancellations arrive live, and no card moves', async ({ app, server }) => {

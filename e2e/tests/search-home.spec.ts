@@ -5,7 +5,6 @@ import { expect, test } from '../support/test.js';
 
 const noonIn = (days) => `${dayFromNow(days)}T10:00:00Z`;
 const query = (app) => Object.fromEntries(new URL(app.page.url()).searchParams);
-const back = (app) => app.button('Back', 'رجوع').click();
 const nextMonth = (app) => app.button('Next month', 'الشهر التالي');
 
 test('acceptance 1: a new number gets an account, and Search with no trips', async ({
@@ -163,7 +162,7 @@ test('Home offers popular routes, and remembers searches across a restart', asyn
   );
   await popular.last().click();
   await expect.poll(() => query(app)).toEqual({ origin: 'luxor', dest: 'aswan' });
-  await back(app);
+  await app.back();
   await expect(app.text('Popular from Luxor', 'أشهر الوجهات من الأقصر')).toBeVisible();
   await expect(popular).toHaveCount(1);
 
@@ -181,7 +180,7 @@ test('Home offers popular routes, and remembers searches across a restart', asyn
   await expect(app.role('radio', 'Whole vehicle', 'المركبة كاملة')).toBeChecked();
   await app.button(/^Luxor to Aswan, Any date, 1 seat$/, /^من الأقصر إلى أسوان، أي يوم/).click();
   await expect.poll(() => query(app)).toEqual({ origin: 'luxor', dest: 'aswan' });
-  await back(app);
+  await app.back();
   const removers = app.button(/^Remove /, /^حذف البحث/);
   await expect(removers).toHaveCount(2);
   await removers.first().click();
@@ -208,7 +207,7 @@ test('the form edits a search in place, and keeps its filters', async ({ app, se
     .poll(() => query(app))
     .toEqual({ origin: 'cairo', dest: 'tanta', date: dayFromNow(1), type: 'bus', sort: 'price' });
 
-  await back(app);
+  await app.back();
   await expect(homeOf(app).to).toContainText(app.say('Tanta', 'طنطا'));
   await homeOf(app).submit.click();
   await expect
@@ -229,7 +228,7 @@ test.describe('on the sample marketplace', () => {
       .button(/this week/, /هذا الأسبوع/)
       .first()
       .click();
-    await back(app);
+    await app.back();
     await home.pickCity(home.from, 'Cairo');
     await home.pickCity(home.to, 'Sharm');
     await home.date.click();
@@ -239,7 +238,7 @@ test.describe('on the sample marketplace', () => {
     await app.check('date-picker');
     await home.pickInSheet(app.button('Tomorrow', 'غدًا'));
     await home.submit.click();
-    await back(app);
+    await app.back();
     await app.check('home');
 
     await app.page.setViewportSize({ width: 320, height: 568 });

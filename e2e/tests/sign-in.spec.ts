@@ -73,7 +73,7 @@ test('acceptance 12: five wrong PINs sign the person out', async ({ app, server 
 
 test('unlock works offline, where wrong PINs count across restarts', async ({ app, server }) => {
   await app.open(await addPerson(server));
-  await app.page.waitForFunction(() => localStorage.getItem('sekka.cache')?.includes('/region'));
+  await expect.poll(() => app.saved()).toContain('/region');
   await app.page.route('**/api/**', (call) => call.abort());
   await app.visit('/');
   await expect(home(app)).toBeVisible();

@@ -62,7 +62,7 @@ test('a trip shows the part that the passenger rides, and what it costs them', a
     ['it has no set meeting point', 'فليس لها نقطة تجمع محددة'],
     ['Whole-route fare', 'أجرة الخط كاملًا'],
     ['Book by 20:30', 'احجز قبل 20:30'],
-    ['Driver accepts', 'بموافقة السائق'],
+    ["Needs the driver's approval", 'بموافقة السائق'],
     ['4 seats left', 'بقيت 4 مقاعد'],
     ['costs no more than your seats', 'لا تكلفك أكثر من مقاعدك'],
     ['Toyota HiAce 2022', 'Toyota HiAce 2022'],
@@ -185,7 +185,7 @@ test('a trip link survives sign-up in another zone, and stays readable offline',
   await expect(app.text('Railway station, east gate')).toBeVisible();
   await expect(total(app)).toContainText(money(app, '800'));
 
-  await app.page.waitForFunction(() => localStorage.getItem('sekka.cache')?.includes('east gate'));
+  await expect.poll(() => app.saved()).toContain('east gate');
   await app.page.route('**/api/**', (call) => call.abort());
   await app.page.reload();
   await app.unlock();

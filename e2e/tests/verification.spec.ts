@@ -83,8 +83,8 @@ test('documents are refused, sent, rejected, sent again and approved', async ({
   await proceed.waitFor();
   await app.check('verification-done');
 
-  for (const { page } of [app, reviewer]) {
-    const saved = await page.evaluate(() => localStorage.getItem('sekka.cache'));
+  for (const each of [app, reviewer]) {
+    const saved = await each.saved();
     expect(saved).toContain('"/me"');
     expect(saved).not.toMatch(/data:image|fileKey/);
   }
@@ -102,11 +102,10 @@ test('notifications are counted, open their records and are marked as read', asy
   await expect
     .poll(() => server.db.device.findMany())
     .toMatchObject([{ userId: person.id, platform: 'web' }]);
-  const back = () => app.button('Back', 'رجوع').click();
-  await back();
+  await app.back();
   await app.button('Notifications', 'الإشعارات').click();
   await expect(app.text('No notifications yet', 'لا توجد إشعارات بعد')).toBeVisible();
-  await back();
+  await app.back();
 
   const refId = randomUUID();
   const params = { originCity: 'cairo', destCity: 'aswan', price: '1250.00', document: 'licence' };
@@ -133,11 +132,11 @@ test('notifications are counted, open their records and are marked as read', asy
   ]) {
     await app.button(en, ar).click();
     await expect(app.page).toHaveURL(server.url + path);
-    await back();
+    await app.back();
   }
   await expect(app.text('Unread: 1', 'غير المقروءة: 1')).toBeVisible();
   await app.check('notifications');
   await app.button('Mark all as read', 'تحديد الكل كمقروء').click();
-  await back();
+  await app.back();
   await expect(app.button('Notifications', 'الإشعارات')).toBeVisible();
 });
