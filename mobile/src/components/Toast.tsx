@@ -57,7 +57,7 @@ export function ToastHost(): ReactNode {
     return () => timers.forEach(clearTimeout);
   }, [toast]);
   return (
-    <View role="status" style={[styles.place, { top: top + space.sm }]}>
+    <View role="status" style={[styles.place, { top: top + space.xs }]}>
       {toast && (
         <Notice
           {...toast}
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     end: space.md,
     pointerEvents: 'none',
   },
-  toast: { minHeight: 58, borderRadius: radii.field },
+  toast: { minHeight: 64, paddingVertical: space.xs, borderRadius: radii.field },
 });
