@@ -8,10 +8,12 @@ import {
   Post,
   Put,
   SetMetadata,
+  UseGuards,
 } from '@nestjs/common';
 import { ApiBearerAuth, ApiOperation, ApiResponse } from '@nestjs/swagger';
 import { type Endpoint, errorBody, id } from '@sekka/contract';
 import { found } from './api-error.js';
+import { JsonBodyGuard } from './json-body.guard.js';
 
 export const ENDPOINT = Symbol('ENDPOINT');
 
@@ -28,6 +30,7 @@ export function Route(endpoint: Endpoint): MethodDecorator {
     ApiResponse({ status, description: 'Success', standardSchema: endpoint.reply }),
     ApiResponse({ status: 'default', description: 'A refusal', standardSchema: errorBody }),
     ...(endpoint.access === 'anyone' ? [] : [ApiBearerAuth()]),
+    ...(endpoint.body && !endpoint.multipart ? [UseGuards(JsonBodyGuard)] : []),
   );
 }
 

@@ -1,6 +1,7 @@
 import { StandardSchemaValidationPipe } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { LIMITS } from '@sekka/contract';
 import compression from 'compression';
 import helmet from 'helmet';
 import { ApiError } from '../common/api-error.js';
@@ -10,8 +11,10 @@ import { VERSION } from '../common/version.js';
 import type { Settings } from '../settings/settings.js';
 import { limitBodyDepth } from './body-depth.js';
 import { ErrorFilter } from './error.filter.js';
+import { refuseNestedQuery } from './flat-query.js';
 import { presetPrototypes } from './prototypes.js';
 import { requestLog } from './request-log.js';
+import { answerUnreadableCalls } from './unreadable-calls.js';
 import { serveWebApp } from './web-app.js';
 
 function trustProxies(app: NestExpressApplication, setting: string): void {
@@ -32,6 +35,7 @@ function serveOpenApi(app: NestExpressApplication): void {
 
 export function configureHttp(app: NestExpressApplication, settings: Settings, log: Log): void {
   presetPrototypes(app);
+  answerUnreadableCalls(app.getHttpServer());
   trustProxies(app, settings.TRUST_PROXY);
   // Hashing each reply buys nothing: the app keeps its own cache.
   app.set('etag', false);
@@ -54,8 +58,8 @@ export function configureHttp(app: NestExpressApplication, settings: Settings, l
   app.enableCors({ exposedHeaders: ['retry-after', 'x-request-id'] });
   app.use(compression());
   serveWebApp(app);
-  app.useBodyParser('json', { limit: '100kb' });
-  app.use(limitBodyDepth);
+  app.useBodyParser('json', { limit: LIMITS.jsonBytes });
+  app.use(limitBodyDepth, refuseNestedQuery);
   app.setGlobalPrefix('api');
   app.useGlobalPipes(new StandardSchemaValidationPipe({ exceptionFactory: ApiError.fromIssues }));
   app.useGlobalFilters(new ErrorFilter(log));

@@ -1,7 +1,9 @@
 import { type ArgumentsHost, Catch, type ExceptionFilter, HttpException } from '@nestjs/common';
+import { LIMITS, PROBLEMS } from '@sekka/contract';
 import type { Response } from 'express';
 import { ApiError } from '../common/api-error.js';
 import type { Log } from '../common/log.js';
+import { messageOf } from '../common/startup-error.js';
 import { isDatabaseOutage } from '../database/outage.js';
 
 function toApiError(error: unknown): ApiError {
@@ -12,8 +14,14 @@ function toApiError(error: unknown): ApiError {
       ? error.getStatus()
       : (Object(error) as { status?: number }).status;
   if (status === 404) return new ApiError('not_found');
-  if (status === 413) return new ApiError('too_large');
-  if (status !== undefined && status < 500) return new ApiError('malformed');
+  if (status === 413) {
+    const message = `A JSON body can be at most ${LIMITS.jsonBytes / 1024} KB`;
+    return new ApiError('too_large', { message });
+  }
+  if (status !== undefined && status < 500) {
+    const message = `${PROBLEMS.malformed.en} (${messageOf(error).slice(0, 100)})`;
+    return new ApiError('malformed', { message });
+  }
   return new ApiError(isDatabaseOutage(error) ? 'unavailable' : 'internal');
 }
 

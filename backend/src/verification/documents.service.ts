@@ -5,9 +5,11 @@ import {
   hasExpired,
   type IdentityDocument,
   type Page,
+  type PageQuery,
 } from '@sekka/contract';
 import { ApiError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
+import { pageByTime } from '../common/paging.js';
 import { Database } from '../database/database.js';
 import { Images } from '../files/images.js';
 import { readUpload, type Upload } from '../files/upload-check.js';
@@ -25,13 +27,10 @@ export class DocumentsService {
     private readonly dossiers: Dossiers,
   ) {}
 
-  /** A person has at most two of each kind, so one page holds them all. */
-  async list(userId: string): Promise<Page<IdentityDocument>> {
-    const rows = await this.db.client.document.findMany({
-      where: { userId },
-      orderBy: [{ createdAt: 'desc' }, { id: 'desc' }],
-    });
-    return { items: rows.map(presentDocument), nextCursor: null };
+  async list(userId: string, query: PageQuery): Promise<Page<IdentityDocument>> {
+    const { after, window, page } = pageByTime('createdAt', 'desc', query);
+    const rows = await this.db.client.document.findMany({ where: { userId, ...after }, ...window });
+    return page(rows, presentDocument);
   }
 
   /** A replacement has a new id, so no reviewer can approve a picture that they have not seen. */

@@ -23,8 +23,11 @@ export class VerificationController {
   ) {}
 
   @Route(documentsApi.list)
-  list(@CurrentCaller() { user }: Caller): Promise<Page<IdentityDocument>> {
-    return this.documents.list(user.id);
+  list(
+    @CurrentCaller() { user }: Caller,
+    @Query({ schema: documentsApi.list.query }) query: PageQuery,
+  ): Promise<Page<IdentityDocument>> {
+    return this.documents.list(user.id, query);
   }
 
   @Route(documentsApi.submit)

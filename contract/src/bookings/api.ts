@@ -1,6 +1,15 @@
 import { z } from 'zod';
 import { personName } from '../auth/index.js';
-import { type Endpoint, id, LIMITS, pageOf, pageQuery, text, wholeNumber } from '../core/index.js';
+import {
+  type Endpoint,
+  expectedVersion,
+  id,
+  LIMITS,
+  pageOf,
+  pageQuery,
+  text,
+  wholeNumber,
+} from '../core/index.js';
 import { cityInput } from '../region/index.js';
 import { booking, bookingDetail } from './booking.js';
 import { MAX_STARS } from './rules.js';
@@ -16,7 +25,7 @@ const newBooking = z
     passengerNames: z.array(personName).min(1).max(LIMITS.seats),
     origin: cityInput.optional(),
     dest: cityInput.optional(),
-    expectedVersion: z.int().min(1).optional(),
+    expectedVersion,
   })
   .refine(({ passengerNames, seats }) => passengerNames.length <= Math.max(1, seats), {
     path: ['passengerNames'],

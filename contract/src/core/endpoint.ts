@@ -12,6 +12,8 @@ export interface Endpoint {
   status?: number;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** The body comes as the fields of a multipart form. Any other is JSON. */
+  multipart?: true;
   reply?: z.ZodType;
 }
 

@@ -9,6 +9,7 @@ export const LIMITS = {
   vehicles: 500,
   daysAhead: 366,
   page: 100,
+  jsonBytes: 100 * 1024,
 } as const;
 
 export const LANGUAGES = ['en', 'ar'] as const;
@@ -42,6 +43,9 @@ export function wholeNumber(min: number, max: number): z.ZodType<number, number 
     })
     .pipe(z.number().min(min).max(max));
 }
+
+/** The version of a trip or an offer that the caller has seen. Any other gets `terms_changed`. */
+export const expectedVersion = wholeNumber(0, Number.MAX_SAFE_INTEGER).optional();
 
 /** A query flag: `false` means the same as leaving it out. */
 export const flag = z.union([z.boolean(), z.stringbool({ truthy: ['true'], falsy: ['false'] })]);

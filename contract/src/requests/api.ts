@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { booking } from '../bookings/index.js';
 import {
   type Endpoint,
-  id,
+  expectedVersion,
   instant,
   LIMITS,
   pageOf,
@@ -11,6 +11,7 @@ import {
   text,
   wholeNumber,
 } from '../core/index.js';
+import { vehicleChoice } from '../fleet/index.js';
 import { cityInput } from '../region/index.js';
 import { VEHICLE_TYPES } from '../trips/index.js';
 import { offer, requestDetail, requestMode, requestSummary } from './records.js';
@@ -78,7 +79,7 @@ export const requestsApi = {
     access: 'member',
     status: 201,
     body: z.object({
-      vehicleId: z.string().min(1).pipe(id),
+      vehicleId: vehicleChoice,
       price,
       message: text(LIMITS.note).nullish(),
     }),
@@ -89,7 +90,7 @@ export const requestsApi = {
     path: '/offers/:id/accept',
     summary: 'Accept an offer on your request. It gives the same booking every time',
     access: 'member',
-    body: z.object({ expectedVersion: wholeNumber(1, 2 ** 31).optional() }).default({}),
+    body: z.object({ expectedVersion }).default({}),
     reply: booking,
   },
   withdrawOffer: {

@@ -75,6 +75,7 @@ export const documentsApi = {
     path: '/documents',
     summary: 'Your documents, newest first: of each kind, the approved one and any sent since',
     access: 'member',
+    query: pageQuery,
     reply: pageOf(identityDocument),
   },
   submit: {
@@ -84,6 +85,7 @@ export const documentsApi = {
     access: 'member',
     status: 201,
     body: submission,
+    multipart: true,
     reply: identityDocument,
   },
 } as const satisfies Record<string, Endpoint>;
