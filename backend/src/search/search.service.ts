@@ -15,7 +15,7 @@ import {
 import { found } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { RegionService } from '../region/region.service.js';
-import { dayIn, dayNumber, dayOfNumber } from '../region/zone.js';
+import { dayIn, dayNumber, dayOfNumber, startOfDay } from '../region/zone.js';
 import { presentCalls, presentCard, statusAt, type TripFacts } from '../trips/trip.view.js';
 import { AlternativesService } from './alternatives.service.js';
 import { type Criteria, oneDay, readCriteria, readEnds, readZone } from './criteria.js';
@@ -23,7 +23,7 @@ import { type FacetRow, facetsSql, presentFacets } from './facets.js';
 import { legs, passes, presentTally, rowsOf, SHAPES, TALLY, type TallyRow } from './legs.sql.js';
 import { nextCursor, type PageRow, pageSql, pageValues, tripSql } from './page.js';
 import { SearchReader } from './search-reader.js';
-import { recordOf, statement } from './statement.js';
+import { listOf, recordOf, statement } from './statement.js';
 
 // One statement, so that the page and its facets describe the same moment.
 const SEARCH = recordOf(SHAPES, (shape) =>
@@ -40,9 +40,15 @@ const PAGE = recordOf(SHAPES, (shape) =>
   ),
 );
 
+// One range of the index for each day, which spares working out and grouping by every leg's day.
 const CALENDAR = recordOf(SHAPES, (shape) => {
-  const days = `SELECT day, ${TALLY} FROM ${legs(shape)} WHERE ${passes()} GROUP BY day`;
-  return statement<{ days: (TallyRow & { day: number })[] }>(`SELECT ${rowsOf(days)} AS days`);
+  const ofDay = legs(shape, { since: 'greatest($since::bigint, starts)', until: 'ends' });
+  const days = `
+    SELECT tally.*
+    FROM unnest($dayStarts::bigint[], $dayEnds::bigint[]) WITH ORDINALITY days (starts, ends, place),
+      LATERAL (SELECT ${TALLY} FROM ${ofDay} WHERE ${passes()}) tally
+    ORDER BY place`;
+  return statement<{ days: TallyRow[] }>(`SELECT ${rowsOf(days)} AS days`);
 });
 
 // Only a trip whose driver may drive it has search rows.
@@ -79,13 +85,16 @@ export class SearchService {
 
   async calendar(query: QueryOf<typeof searchApi.calendar>): Promise<CalendarDay[]> {
     const now = this.clock.now();
-    const first = dayNumber(query.from ?? dayIn(readZone(query, this.regions), now));
+    const zone = readZone(query, this.regions);
+    const first = dayNumber(query.from ?? dayIn(zone, now));
     const { shape, values } = readCriteria(query, { first, count: query.days }, this.regions, now);
-    const { days } = await CALENDAR[shape](this.reader, values);
-    return Array.from({ length: query.days }, (_, index) => ({
-      date: dayOfNumber(first + index),
-      ...presentTally(days.find(({ day }) => day === first + index) ?? { count: 0, cents: null }),
-    }));
+    const edges = Array.from({ length: query.days + 1 }, (_, day) => startOfDay(zone, first + day));
+    const { days } = await CALENDAR[shape](this.reader, {
+      ...values,
+      dayStarts: listOf(edges.slice(0, -1)),
+      dayEnds: listOf(edges.slice(1)),
+    });
+    return days.map((tally, day) => ({ date: dayOfNumber(first + day), ...presentTally(tally) }));
   }
 
   nearby(query: QueryOf<typeof searchApi.nearby>): Promise<NearbyAlternative[]> {
