@@ -27,8 +27,10 @@ CREATE TABLE trip_requests (
   CHECK ("endsAt" <= "departAt")
 );
 CREATE INDEX requests_by_passenger ON trip_requests ("passengerId", "createdAt", id);
-CREATE INDEX requests_open_by_passenger ON trip_requests ("passengerId") WHERE status = 'open';
-CREATE INDEX requests_by_route ON trip_requests ("originCity", "destCity", "departAt", id) WHERE status = 'open';
+-- Not partial, as Prisma's queries could not use it: see documents_by_status.
+CREATE INDEX requests_by_passenger_status ON trip_requests ("passengerId", status);
+CREATE INDEX requests_by_route ON trip_requests ("originCity", "destCity", "departAt", id)
+  INCLUDE ("passengerId", "endsAt") WHERE status = 'open';
 CREATE INDEX requests_to_expire ON trip_requests ("expiresAt") WHERE status = 'open';
 CREATE INDEX requests_to_close ON trip_requests ("endsAt") WHERE status = 'open' AND NOT "closeAnnounced";
 
@@ -53,4 +55,4 @@ CREATE UNIQUE INDEX offers_one_accepted ON offers ("requestId") WHERE status = '
 CREATE INDEX offers_by_request ON offers ("requestId", price);
 CREATE INDEX offers_by_passenger ON offers ("passengerId", "createdAt", id);
 CREATE INDEX offers_by_driver ON offers ("driverId", "createdAt", id);
-CREATE INDEX offers_by_vehicle ON offers ("vehicleId");
+CREATE INDEX offers_by_vehicle ON offers ("vehicleId", status);

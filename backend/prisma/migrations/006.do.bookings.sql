@@ -39,6 +39,7 @@ CREATE INDEX bookings_by_passenger
 CREATE INDEX bookings_by_driver
   ON bookings ("driverId", ((status IN ('pending', 'confirmed'))::int), "boardAt", id);
 CREATE INDEX bookings_by_trip ON bookings ("tripId", "createdAt", id);
+CREATE INDEX bookings_of_offers ON bookings ("departAt") WHERE "offerId" IS NOT NULL;
 CREATE INDEX bookings_to_answer ON bookings ("driverId", "dueAt") WHERE status = 'pending';
 CREATE INDEX bookings_to_expire ON bookings ("dueAt") WHERE status = 'pending';
 CREATE INDEX bookings_to_complete ON bookings ("dueAt") WHERE status = 'confirmed';

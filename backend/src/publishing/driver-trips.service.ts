@@ -4,7 +4,7 @@ import { found } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { pageByTime } from '../common/paging.js';
 import { Database } from '../database/database.js';
-import type { Prisma, Trip } from '../generated/client.js';
+import type { Trip } from '../generated/client.js';
 import { RegionService } from '../region/region.service.js';
 import { dayIn, dayNumber, startOfDay } from '../region/zone.js';
 import { countMatchingRequests } from '../requests/matching.js';
@@ -44,7 +44,7 @@ export class DriverTripsService {
     const { client } = this.db;
     const now = this.clock.now();
     const { start, end } = this.today(tz);
-    const [todayTrips, pendingBookings, { matchingRequests, liveAuctions }] = await Promise.all([
+    const [todayTrips, [{ pendingBookings }], requests] = await Promise.all([
       client.trip.count({
         where: {
           driverId,
@@ -52,10 +52,14 @@ export class DriverTripsService {
           status: { notIn: ['draft', 'cancelled'] },
         },
       }),
-      client.booking.count({ where: { driverId, boardAt: { gt: now }, ...awaitingAnswer(now) } }),
+      // In SQL, since Prisma's way of sending a status rules out the index of pending bookings.
+      client.$queryRaw<[{ pendingBookings: number }]>`
+        SELECT count(*)::int AS "pendingBookings" FROM bookings
+        WHERE "driverId" = ${driverId}::uuid AND status = 'pending'
+          AND "dueAt" > ${now} AND "boardAt" > ${now}`,
       countMatchingRequests(client, driverId, now),
     ]);
-    return { todayTrips, pendingBookings, matchingRequests, liveAuctions };
+    return { todayTrips, pendingBookings, ...requests };
   }
 
   private async presenterOf(trips: Trip[]): Promise<(trip: Trip) => OwnTrip> {
@@ -68,7 +72,7 @@ export class DriverTripsService {
         ? []
         : client.booking.groupBy({
             by: ['tripId'],
-            where: { tripId: { in: booked }, ...awaitingAnswer(now) },
+            where: { tripId: { in: booked }, status: 'pending', dueAt: { gt: now } },
             _count: true,
           }),
     ]);
@@ -84,8 +88,4 @@ export class DriverTripsService {
     const day = dayNumber(dayIn(zone, this.clock.now()));
     return { start: new Date(startOfDay(zone, day)), end: new Date(startOfDay(zone, day + 1)) };
   }
-}
-
-function awaitingAnswer(now: Date): Prisma.BookingWhereInput {
-  return { status: 'pending', dueAt: { gt: now } };
 }
