@@ -60,3 +60,14 @@ INSERT INTO trip_legs ("tripId", "boardMs", "rideMs", "departMs", "seatCents", "
   ('01a2ea67-551c-73f4-a469-1f29204e312b', 1799820000000, 4500000, 1799820000000, 18050, 0, 'van', 8, 5, true, false, true, false, 'cairo', 'tanta'),
   ('01a2ea67-551c-73f4-a469-1f29204e312b', 1799820000000, 10800000, 1799820000000, 18050, 0, 'van', 8, 5, true, false, true, true, 'cairo', 'alexandria'),
   ('01a2ea67-551c-73f4-a469-1f29204e312b', 1799824500000, 6300000, 1799820000000, 18050, 0, 'van', 8, 5, true, false, false, true, 'tanta', 'alexandria');
+
+-- A database remembers each migration's checksum, and refuses a server whose file differs.
+UPDATE schemaversion s SET md5 = released.md5 FROM (VALUES
+  (1, '93d4b3a223664138cf0a40b2151000e9'),
+  (2, 'e8c7da0bc3e85fa280a01c6cdcb47f98'),
+  (3, 'cc4ca0ad09bcdfed1c3756a0fc6db4f5'),
+  (4, '7918980c8c51817a28a19fea9ebcf6dd'),
+  (5, '9b40dcee2d006ae4c0973aa4f3be101a'),
+  (6, 'e601c1d8b2e8dddca32137483db7261f'),
+  (7, '21a715517058cd801173b42181a8a62d')
+) released (version, md5) WHERE s.version = released.version;
