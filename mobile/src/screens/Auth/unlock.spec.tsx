@@ -42,7 +42,9 @@ test('the session is kept in secure storage alone, without the PIN, until it end
   expect(value).toContain('secret-token');
   expect(value).not.toContain('"2749"');
   expect(options).toEqual({ keychainAccessible: 'this device only' });
-  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).toEqual([
+    ['sekka.session.written', 'yes'],
+  ]);
   await AsyncStorage.multiSet([
     ['sekka.language', 'ar'],
     ['sekka.cache', '{}'],
@@ -50,6 +52,14 @@ test('the session is kept in secure storage alone, without the PIN, until it end
   await endSession();
   expect(await SecureStore.getItemAsync(key)).toBeNull();
   expect(await AsyncStorage.getAllKeys()).toEqual(['sekka.language']);
+});
+
+test('a reinstall starts signed out, though the keychain has kept the session', async () => {
+  await setPin({ pin: '2749' });
+  await AsyncStorage.clear();
+  await coldStart();
+  expect(useSession.getState()).toMatchObject({ stage: 'signedOut', saved: null });
+  expect(await SecureStore.getItemAsync('sekka.session')).toBeNull();
 });
 
 test.each([
