@@ -34,7 +34,13 @@ const config: ExpoConfig = {
     en: { ios: REASONS.en, android: { app_name: REASONS.en.CFBundleDisplayName } },
     ar: { ios: REASONS.ar, android: { app_name: REASONS.ar.CFBundleDisplayName } },
   },
-  ios: { bundleIdentifier: 'app.sekka' },
+  ios: {
+    bundleIdentifier: 'app.sekka',
+    infoPlist: {
+      // Plain HTTP reaches only a machine on the local network, as in development.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: 'app.sekka',
     allowBackup: false,

@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import {
+  Keyboard,
+  Modal,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useIsRtl } from '../i18n/language';
 import { directionProps } from '../platform/direction';
 import { colors, layout } from '../theme';
@@ -14,6 +22,8 @@ interface OverlayProps {
 /** Covers the app while it is mounted. A tap outside, Back or Escape closes it. */
 export function Overlay({ label, onClose, style, children }: OverlayProps): ReactNode {
   const rtl = useIsRtl();
+  // An open keyboard would cover a dialog's buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent

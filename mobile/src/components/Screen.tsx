@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, type RefObject, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '../i18n/text/common';
+import { revealFocusedField } from '../platform/focusedField';
 import { colors, layout, space } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
@@ -35,6 +36,8 @@ export function Screen({
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const { y: screenTop } = useSafeAreaFrame();
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
   const back = navigation.canGoBack() && (
     <IconButton icon="arrow-back" label={t('back')} onPress={navigation.goBack} />
   );
@@ -65,6 +68,9 @@ export function Screen({
       </Row>
       {scrolls ? (
         <ScrollView
+          ref={scroller}
+          innerViewRef={content as RefObject<View>}
+          onLayout={() => revealFocusedField(scroller.current, content.current)}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           contentContainerStyle={styles.content}

@@ -5,7 +5,16 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '../i18n/text/common';
@@ -77,6 +86,8 @@ export function Sheet({
   useEffect(() => {
     if (open && !shown) {
       setShown(true);
+      // The keyboard of a field beneath would cover the sheet.
+      Keyboard.dismiss();
       modal.current?.present();
     } else if (!open && shown) {
       closedByOwner.current = true;
@@ -86,6 +97,9 @@ export function Sheet({
   }, [open, shown]);
   const onBack = useEffectEvent(onClose);
   useEffect(() => (open ? onBackPress(() => onBack()) : undefined), [open]);
+  // A link or a tapped notification can open another screen, which the sheet would cover.
+  const screen = useContext(NavigationContext);
+  useEffect(() => (open ? screen?.addListener('blur', () => onBack()) : undefined), [open, screen]);
 
   const onDismiss = (): void => {
     if (!closedByOwner.current) onClose();
@@ -102,6 +116,7 @@ export function Sheet({
       enableContentPanningGesture={false}
       animationConfigs={SLIDE}
       stackBehavior="push"
+      keyboardBlurBehavior="restore"
       onChange={(index) => setSettled(index >= 0)}
       onDismiss={onDismiss}
       handleComponent={Handle}
