@@ -5,22 +5,6 @@ import { Platform } from 'react-native';
 import { renderOnPhone } from '../../test/render';
 import { DateField } from './DateField';
 
-// Only Android's native dialogs are stood in for; the library's own code runs.
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
-  open: jest.fn(),
-}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({
-  open: jest.fn(),
-}));
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
-  () => ({}),
-);
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
-  () => ({}),
-);
-
 const near = new Date(2027, 2, 4, 9, 30, 15);
 const chosen = new Date(2027, 2, 6, 22, 45);
 
