@@ -63,3 +63,4 @@ CREATE TABLE sign_in_codes (
   "sentAt" timestamptz(3)[] NOT NULL DEFAULT '{}',
   "failedAt" timestamptz(3)[] NOT NULL DEFAULT '{}'
 );
+CREATE INDEX sign_in_codes_by_use ON sign_in_codes ("touchedAt");
