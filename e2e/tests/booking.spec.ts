@@ -75,7 +75,7 @@ test("acceptance 4: two seats at 500 cost 1000 and fill the trip, in another's o
   await expect(message(app)).toBeVisible();
   await app.check('booking-confirmed');
 
-  await app.button('Back', 'رجوع').click();
+  await app.back();
   await expect(app.text('This trip is full.', 'اكتملت مقاعد هذه الرحلة.')).toBeVisible();
 });
 
@@ -142,10 +142,7 @@ test('acceptance 9: Message driver appears once the driver accepts, and opens Wh
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(driver.phone);
 
   await app.button('Cancel booking', 'إلغاء الحجز').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: app.say('Cancel booking', 'إلغاء الحجز') })
-    .click();
+  await app.inDialog('Cancel booking', 'إلغاء الحجز').click();
   await expect(status(driverApp, 'was cancelled', 'أُلغي هذا الحجز')).toBeVisible();
   await expect(message(app)).toHaveCount(0);
 });
@@ -164,7 +161,7 @@ test('verification and changed terms come before any booking, and lose nothing t
   await confirm(app).click();
   await expect(app.page).toHaveURL(/verification/);
   await server.db.user.update({ where: { id: person.id }, data: { idStatus: 'verified' } });
-  await app.button('Back', 'رجوع').click();
+  await app.back();
 
   const agree = app.button('Continue with the new terms', 'المتابعة بالتفاصيل الجديدة');
   await live(server, trip).edit({

@@ -49,8 +49,6 @@ export const useBookingText = defineText(
     outOf: '%{stars} out of 5',
     noBookings: 'No bookings yet',
     noBookingsHint: 'You will be notified when a passenger books.',
-    missing: 'This booking was not found',
-    missingHint: 'The link may be incomplete, or belong to another account.',
   },
   {
     title: 'الحجز',
@@ -113,7 +111,5 @@ export const useBookingText = defineText(
     outOf: '%{stars} من 5',
     noBookings: 'لا حجوزات بعد',
     noBookingsHint: 'سيصلك إشعار عندما يحجز أحد الركاب.',
-    missing: 'لم نعثر على هذا الحجز',
-    missingHint: 'قد يكون الرابط ناقصًا أو يخص حسابًا آخر.',
   },
 );

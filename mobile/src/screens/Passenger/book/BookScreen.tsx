@@ -13,7 +13,7 @@ import { useBookText } from '../../../i18n/text/book';
 import { useTripText } from '../../../i18n/text/trip';
 import type { Navigation, ScreenProps } from '../../../navigation/routes';
 import { RideCard } from '../../Shared/booking/RideCard';
-import { Fact } from '../trip/Fact';
+import { Highlight } from '../trip/Highlight';
 import { partyOf, ridesPartWay } from '../trip/legFacts';
 import { legEnd } from '../trip/LegTime';
 import { useLegWords } from '../trip/useLegWords';
@@ -64,13 +64,13 @@ function BookFormView({ shown, query, me, party }: BookFormViewProps): ReactNode
         meetingPoint={trip.meetingPoint}
       >
         {ridesPartWay(trip) && (
-          <Fact
+          <Highlight
             icon="pricetag-outline"
             title={tripText('wholeRouteFare')}
             detail={words.bookBy(trip)}
           />
         )}
-        <Fact
+        <Highlight
           icon={instantBook ? 'flash' : 'hourglass-outline'}
           title={tripText(instantBook ? 'instant' : 'driverAccepts')}
           detail={tripText(instantBook ? 'instantHint' : 'driverAcceptsHint')}

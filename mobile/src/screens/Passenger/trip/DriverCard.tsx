@@ -8,7 +8,7 @@ import { Card, Row, Stack } from '../../../components/Stack';
 import { isolate } from '../../../i18n/bidi';
 import { useTravelText } from '../../../i18n/text/travel';
 import { useTripText } from '../../../i18n/text/trip';
-import { Fact } from './Fact';
+import { Highlight } from './Highlight';
 
 export function DriverCard({ driver }: { driver: PublicDriver }): ReactNode {
   const t = useTripText();
@@ -35,7 +35,7 @@ export function DriverCard({ driver }: { driver: PublicDriver }): ReactNode {
           </Stack>
         </Row>
         {driver.verified && (
-          <Fact
+          <Highlight
             icon="shield-checkmark"
             color="good"
             title={travel('verified')}

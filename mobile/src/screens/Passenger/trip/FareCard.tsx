@@ -8,7 +8,7 @@ import { Card, Row, Stack } from '../../../components/Stack';
 import { useRegion } from '../../../hooks/useRegion';
 import { useTravelText } from '../../../i18n/text/travel';
 import { useTripText } from '../../../i18n/text/trip';
-import { Fact, Rule } from './Fact';
+import { Highlight, Rule } from './Highlight';
 import { ridesPartWay, wholeCostsNoMore } from './legFacts';
 import { useLegWords } from './useLegWords';
 
@@ -80,21 +80,21 @@ export function FareCard({ trip, party, canBook, onChangeParty }: FareCardProps)
         )}
         <Rule />
         {ridesPartWay(trip) && (
-          <Fact
+          <Highlight
             icon="pricetag-outline"
             title={t('wholeRouteFare')}
             detail={t('wholeRouteFareHint', ends)}
           />
         )}
         {ridesPartWay(trip) && (
-          <Fact
+          <Highlight
             icon="time-outline"
             color="waiting"
             title={words.bookBy(trip)}
             detail={t('bookByHint', { city: ends.from })}
           />
         )}
-        <Fact
+        <Highlight
           icon={instantBook ? 'flash' : 'hourglass-outline'}
           title={t(instantBook ? 'instant' : 'driverAccepts')}
           detail={t(instantBook ? 'instantHint' : 'driverAcceptsHint')}

@@ -3,7 +3,7 @@ import { Card } from '../../../components/Stack';
 import { useRegion } from '../../../hooks/useRegion';
 import { isolate } from '../../../i18n/bidi';
 import { useTripText } from '../../../i18n/text/trip';
-import { Fact, Rule } from './Fact';
+import { Highlight, Rule } from './Highlight';
 import { Timeline } from './Timeline';
 import type { ShownTrip } from './useTrips';
 
@@ -19,7 +19,7 @@ export function RouteCard({ trip, calls }: Pick<ShownTrip, 'trip' | 'calls'>): R
     <Card>
       <Timeline trip={trip} calls={calls} />
       <Rule />
-      <Fact
+      <Highlight
         icon="location-outline"
         title={meetingPoint ? isolate(meetingPoint) : t('meetingPoint')}
         detail={meetingPoint ? t('meetingPoint') : whyNone}

@@ -7,7 +7,7 @@ import { TRAVEL_ICONS } from '../../../components/travelIcons';
 import { isolate } from '../../../i18n/bidi';
 import { useTravelText } from '../../../i18n/text/travel';
 import { useTripText } from '../../../i18n/text/trip';
-import { Fact } from './Fact';
+import { Highlight } from './Highlight';
 
 export function VehicleCard({ vehicle }: { vehicle: PublicVehicle }): ReactNode {
   const t = useTripText();
@@ -16,7 +16,7 @@ export function VehicleCard({ vehicle }: { vehicle: PublicVehicle }): ReactNode 
   return (
     <Section title={t('vehicle')}>
       <Card>
-        <Fact
+        <Highlight
           icon={TRAVEL_ICONS[type]}
           title={isolate(`${make} ${model} ${year}`)}
           detail={`${travel(type)} · ${travel('seats', { count: seats })}`}

@@ -1,12 +1,10 @@
 import { type Booking, type BookingDetail, bookingsApi } from '@sekka/contract';
 import type { ReactNode } from 'react';
-import { isFailure } from '../../../api/failure';
 import { useApiQuery } from '../../../api/queries';
 import { Button } from '../../../components/Button';
 import { Staleness, Unloaded } from '../../../components/QueryView';
 import { RouteTitle } from '../../../components/RouteTitle';
 import { Screen } from '../../../components/Screen';
-import { Message } from '../../../components/States';
 import { useFormat } from '../../../i18n/format';
 import { useBookingText } from '../../../i18n/text/booking';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -39,11 +37,7 @@ export function BookingScreen({ route: { params } }: ScreenProps<'Booking'>): Re
   if (!booking) {
     return (
       <Screen title={t('title')}>
-        {isFailure(query.error, 'not_found') ? (
-          <Message icon="ticket-outline" title={t('missing')} hint={t('missingHint')} />
-        ) : (
-          <Unloaded query={query} />
-        )}
+        <Unloaded query={query} />
       </Screen>
     );
   }

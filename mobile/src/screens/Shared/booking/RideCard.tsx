@@ -6,7 +6,7 @@ import { Card, Row, Stack } from '../../../components/Stack';
 import { useRegion } from '../../../hooks/useRegion';
 import { isolate } from '../../../i18n/bidi';
 import { useTripText } from '../../../i18n/text/trip';
-import { Fact, Rule } from '../../Passenger/trip/Fact';
+import { Highlight, Rule } from '../../Passenger/trip/Highlight';
 import { daysLater } from '../../Passenger/trip/legFacts';
 import { CallTime } from '../../Passenger/trip/LegTime';
 
@@ -47,7 +47,11 @@ export function RideCard({ board, alight, meetingPoint, children }: RideCardProp
       </Row>
       {!!(meetingPoint || children) && <Rule />}
       {!!meetingPoint && (
-        <Fact icon="location-outline" title={isolate(meetingPoint)} detail={t('meetingPoint')} />
+        <Highlight
+          icon="location-outline"
+          title={isolate(meetingPoint)}
+          detail={t('meetingPoint')}
+        />
       )}
       {children}
     </Card>

@@ -40,8 +40,8 @@ export function OfferCard({ offer, lowest, action }: OfferCardProps): ReactNode 
         </Stack>
       </Row>
       {!!offer.message && <AppText>{isolate(offer.message)}</AppText>}
-      <Row justify="space-between" wrap>
-        <Row wrap>
+      <Row justify="space-between">
+        <Row wrap grow style={{ rowGap: 0 }}>
           <AppText variant="heading">{money(offer.price)}</AppText>
           {lowest && <Pill label={t('lowest')} tone="good" />}
         </Row>

@@ -5,7 +5,7 @@ import { Row } from '../../../components/Stack';
 import { Titled } from '../../../components/Titled';
 import { type ColorName, colors } from '../../../theme';
 
-interface FactProps {
+interface HighlightProps {
   icon: IconName;
   color?: ColorName;
   title: string;
@@ -13,7 +13,7 @@ interface FactProps {
 }
 
 /** One thing to know about a trip, and what it means for the passenger. */
-export function Fact({ icon, color = 'accent', title, detail }: FactProps): ReactNode {
+export function Highlight({ icon, color = 'accent', title, detail }: HighlightProps): ReactNode {
   return (
     <Row gap="md" align="flex-start">
       <View style={{ paddingTop: 2 }}>
