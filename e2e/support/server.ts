@@ -26,7 +26,12 @@ export async function launchServer(env = {}) {
     async call(person, method, path, body?) {
       const reply = await fetch(`${running.url}/api${path}`, {
         method,
-        headers: { authorization: `Bearer ${person?.token}`, 'content-type': 'application/json' },
+        headers: {
+          authorization: `Bearer ${person?.token}`,
+          'content-type': 'application/json',
+          // The server shares this process, and after a busy spell may drop a kept connection mid-call.
+          connection: 'close',
+        },
         body: body && JSON.stringify(body),
       });
       if (!reply.ok) throw new Error(`${method} ${path}: ${await reply.text()}`);
