@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { ServerEvent } from '@sekka/contract';
+import type { RequestEvent, ServerEvent } from '@sekka/contract';
 import type { Server } from 'socket.io';
 import type { Work } from '../database/database.js';
 
@@ -7,6 +7,7 @@ export const rooms = {
   user: (id: string): string => `user:${id}`,
   session: (id: string): string => `session:${id}`,
   trip: (id: string): string => `trip:${id}`,
+  request: (id: string): string => `request:${id}`,
 };
 
 /** The only way to a socket. A call that takes the transaction acts after its commit. */
@@ -24,6 +25,11 @@ export class Events {
 
   toTripWatchers(work: Work, tripId: string, event: ServerEvent): void {
     this.send(work, rooms.trip(tripId), event);
+  }
+
+  /** Reaches the request's watchers and these people, each socket once. */
+  toRequestWatchers(work: Work, userIds: string[], event: RequestEvent): void {
+    this.send(work, [rooms.request(event.requestId), ...userIds.map(rooms.user)], event);
   }
 
   disconnectSession(work: Work, sessionId: string): void {
@@ -44,7 +50,7 @@ export class Events {
     return sockets.map(({ data }) => (data as { sessionId: string }).sessionId);
   }
 
-  private send(work: Work, room: string, event: ServerEvent): void {
+  private send(work: Work, room: string | string[], event: ServerEvent): void {
     work.afterCommit(() => void this.io?.to(room).emit('event', event));
   }
 }

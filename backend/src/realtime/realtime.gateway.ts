@@ -1,7 +1,6 @@
 import { Inject } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import { type OnGatewayConnection, type OnGatewayInit, WebSocketGateway } from '@nestjs/websockets';
-import { watchMessage } from '@sekka/contract';
 import { createAdapter } from '@socket.io/redis-adapter';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import { bearerToken, type Caller } from '../auth/caller.js';
@@ -12,6 +11,7 @@ import { forwardedAddress } from '../http/address.js';
 import { RateLimits } from '../limits/rate-limits.js';
 import { RedisService } from '../redis/redis.service.js';
 import { Events, rooms } from './events.js';
+import { Watches } from './watches.js';
 
 type MemberSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketOwner>;
 
@@ -25,6 +25,7 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
   constructor(
     private readonly sessions: Sessions,
     private readonly events: Events,
+    private readonly watches: Watches,
     private readonly limits: RateLimits,
     private readonly redis: RedisService,
     private readonly http: HttpAdapterHost,
@@ -47,13 +48,7 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
   }
 
   async handleConnection(socket: MemberSocket): Promise<void> {
-    socket.on('watch', (message: unknown, ack: unknown) => {
-      const answer = (reply: object): void => void (typeof ack === 'function' && ack(reply));
-      this.watch(socket, message).then(
-        () => answer({ ok: true }),
-        (error: unknown) => answer({ ok: false, code: this.refusalCode(error) }),
-      );
-    });
+    this.answerWatches(socket);
     await socket.join([rooms.user(socket.data.userId), rooms.session(socket.data.sessionId)]);
     // A sign-out between the handshake's check and joining the room has found nothing to close.
     await this.sessions
@@ -71,16 +66,22 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
     return caller;
   }
 
-  /** Anyone may watch a trip: its room carries only what the public card shows. */
-  private async watch(socket: MemberSocket, message: unknown): Promise<void> {
-    await this.limits.spend('account', socket.data.userId);
-    const parsed = watchMessage.safeParse(message);
-    if (!parsed.success) throw ApiError.fromIssues(parsed.error.issues);
-    const wanted = new Set(parsed.data.tripIds.map(rooms.trip));
-    const dropped = [...socket.rooms].filter(
-      (room) => room.startsWith(rooms.trip('')) && !wanted.has(room),
-    );
-    await Promise.all([...dropped.map((room) => socket.leave(room)), socket.join([...wanted])]);
+  private answerWatches(socket: MemberSocket): void {
+    const { userId } = socket.data;
+    // One at a time, so that the last message sent is the one that stands.
+    let queue = Promise.resolve();
+    for (const [name, follow] of this.watches.byMessage) {
+      socket.on(name, (message: unknown, ack: unknown) => {
+        queue = queue
+          .then(() => this.limits.spend('account', userId))
+          .then(() => follow(socket, message, userId))
+          .then(
+            () => ({ ok: true }),
+            (error: unknown) => ({ ok: false, code: this.refusalCode(error) }),
+          )
+          .then((reply) => void (typeof ack === 'function' && ack(reply)));
+      });
+    }
   }
 
   private refusalCode(error: unknown): string {

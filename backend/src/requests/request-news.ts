@@ -6,7 +6,6 @@ import { PushChannel } from '../notifications/push-channel.js';
 import { Events } from '../realtime/events.js';
 import { driversOnRoute } from './matching.js';
 import { RequestReader } from './request-reader.js';
-import { RequestWatchers } from './request-watchers.js';
 import { type OfferFacts, presentOffer } from './request.view.js';
 
 /** Who hears of a change to a request, and how much of it. */
@@ -15,7 +14,6 @@ export class RequestNews {
   constructor(
     private readonly push: PushChannel,
     private readonly events: Events,
-    private readonly watchers: RequestWatchers,
     private readonly reader: RequestReader,
   ) {}
 
@@ -37,7 +35,7 @@ export class RequestNews {
     const drivers = await driversOnRoute(work.tx, request);
     await this.notify(work, request, drivers, 'request_matched');
     const event = { type: 'request.created', requestId: request.id } as const;
-    this.watchers.tell(work, [request.passengerId, ...drivers], event);
+    this.events.toRequestWatchers(work, [request.passengerId, ...drivers], event);
   }
 
   /** To everyone who may have it on screen. It carries nothing, so each reads what they may. */
@@ -52,7 +50,7 @@ export class RequestNews {
       ...offers.map(({ driverId }) => driverId),
       ...(await driversOnRoute(work.tx, request)),
     ];
-    this.watchers.tell(work, people, { type: 'request.updated', requestId });
+    this.events.toRequestWatchers(work, people, { type: 'request.updated', requestId });
   }
 
   /** To its two sides alone. Returns the offer as they see it. */
