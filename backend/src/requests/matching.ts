@@ -62,13 +62,20 @@ export async function matchingRequestIds(
   return rows.map((row) => row.id);
 }
 
-/** The verified drivers who have saved a request's route, other than its passenger. */
-export async function driversOnRoute(client: Client, request: TripRequest): Promise<string[]> {
-  const { originCity, destCity, passengerId } = request;
-  const rows = await client.$queryRaw<{ driverId: string }[]>`
-    SELECT DISTINCT "driverId" FROM (
+/** For each request, the verified drivers who have saved its route, other than its passenger. */
+export async function driversOnRoutes(
+  client: Client,
+  requests: TripRequest[],
+): Promise<(request: TripRequest) => string[]> {
+  const origins = requests.map(({ originCity }) => originCity);
+  const dests = requests.map(({ destCity }) => destCity);
+  const ways = await client.$queryRaw<{ origin: string; dest: string; drivers: string[] }[]>`
+    SELECT origin, dest, json_agg("driverId") AS drivers FROM (
       ${WAYS} WHERE (s."originCity", s."destCity")
-        IN ((${originCity}::text, ${destCity}::text), (${destCity}::text, ${originCity}::text))
-    ) w WHERE "driverId" <> ${passengerId}::uuid`;
-  return rows.map((row) => row.driverId);
+        IN (SELECT * FROM unnest(${[...origins, ...dests]}::text[], ${[...dests, ...origins]}::text[]))
+    ) w GROUP BY origin, dest`;
+  return ({ originCity, destCity, passengerId }) => {
+    const way = ways.find(({ origin, dest }) => origin === originCity && dest === destCity);
+    return way?.drivers.filter((driverId) => driverId !== passengerId) ?? [];
+  };
 }

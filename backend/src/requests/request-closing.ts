@@ -4,7 +4,7 @@ import { Clock } from '../common/clock.js';
 import type { Work } from '../database/database.js';
 import type { Offer, TripRequest } from '../generated/client.js';
 import { requestStatusAt } from './deadlines.js';
-import { RequestNews } from './request-news.js';
+import { RequestNews, type Told, toPassenger } from './request-news.js';
 import { OFFER_PARTS } from './request.view.js';
 
 /** What the drivers whose offers are lost are told, by how the request ended. */
@@ -13,6 +13,7 @@ const LOSERS_HEAR = {
   cancelled: 'request_cancelled',
   expired: 'request_expired',
 } as const;
+type Ending = keyof typeof LOSERS_HEAR;
 
 /** Ends requests and offers. The caller of `close` and `withdraw` holds the request's lock. */
 @Injectable()
@@ -22,19 +23,30 @@ export class RequestClosing {
     private readonly news: RequestNews,
   ) {}
 
+  close(work: Work, request: TripRequest, status: Ending): Promise<void> {
+    return this.closeEach(work, [request], status);
+  }
+
   /** Every offer that is still active is lost. */
-  async close(work: Work, { id }: TripRequest, status: keyof typeof LOSERS_HEAR): Promise<void> {
-    const request = await work.tx.tripRequest.update({ where: { id }, data: { status } });
+  async closeEach(work: Work, open: TripRequest[], status: Ending): Promise<void> {
+    const ids = { in: open.map(({ id }) => id) };
+    await work.tx.tripRequest.updateMany({ where: { id: ids }, data: { status } });
     const lost = await work.tx.offer.updateManyAndReturn({
-      where: { requestId: id, status: 'active' },
+      where: { requestId: ids, status: 'active' },
       data: { status: 'lost', updatedAt: this.clock.now() },
       include: OFFER_PARTS,
     });
-    for (const offer of lost) this.news.offerChanged(work, request, offer);
-    const told = lost.map(({ driverId }) => driverId);
-    if (status === 'expired') told.push(request.passengerId);
-    await this.news.notify(work, request, told, LOSERS_HEAR[status]);
-    await this.news.requestChanged(work, request);
+    const requests = open.map((request) => ({ ...request, status }));
+    const told: Told[] = [];
+    for (const request of requests) {
+      for (const offer of lost.filter(({ requestId }) => requestId === request.id)) {
+        this.news.offerChanged(work, request, offer);
+        told.push({ userId: offer.driverId, request });
+      }
+      if (status === 'expired') told.push(toPassenger(request));
+    }
+    await this.news.notifyEach(work, told, LOSERS_HEAR[status]);
+    await this.news.requestChanged(work, ...requests);
   }
 
   async withdraw(work: Work, request: TripRequest, { id }: Offer): Promise<OfferReply> {

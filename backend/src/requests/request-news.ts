@@ -4,9 +4,18 @@ import type { Work } from '../database/database.js';
 import type { TripRequest } from '../generated/client.js';
 import { PushChannel } from '../notifications/push-channel.js';
 import { Events } from '../realtime/events.js';
-import { driversOnRoute } from './matching.js';
+import { driversOnRoutes } from './matching.js';
 import { RequestReader } from './request-reader.js';
 import { type OfferFacts, presentOffer } from './request.view.js';
+
+export interface Told {
+  userId: string;
+  request: TripRequest;
+}
+
+export function toPassenger(request: TripRequest): Told {
+  return { userId: request.passengerId, request };
+}
 
 /** Who hears of a change to a request, and how much of it. */
 @Injectable()
@@ -19,38 +28,56 @@ export class RequestNews {
 
   notify(
     work: Work,
-    { id, originCity, destCity }: TripRequest,
+    request: TripRequest,
     userIds: string[],
     kind: NotificationKind,
     price?: string,
   ): Promise<void> {
-    const params = { originCity, destCity, price };
+    return this.notifyEach(
+      work,
+      userIds.map((userId) => ({ userId, request })),
+      kind,
+      price,
+    );
+  }
+
+  notifyEach(work: Work, told: Told[], kind: NotificationKind, price?: string): Promise<void> {
     return this.push.deliver(
       work,
-      userIds.map((userId) => ({ userId, kind, refType: 'request', refId: id, params })),
+      told.map(({ userId, request: { id, originCity, destCity } }) => ({
+        userId,
+        kind,
+        refType: 'request',
+        refId: id,
+        params: { originCity, destCity, price },
+      })),
     );
   }
 
   async requestPosted(work: Work, request: TripRequest): Promise<void> {
-    const drivers = await driversOnRoute(work.tx, request);
+    const drivers = (await driversOnRoutes(work.tx, [request]))(request);
     await this.notify(work, request, drivers, 'request_matched');
     const event = { type: 'request.created', requestId: request.id } as const;
     this.events.toRequestWatchers(work, [request.passengerId, ...drivers], event);
   }
 
-  /** To everyone who may have it on screen. It carries nothing, so each reads what they may. */
-  async requestChanged(work: Work, request: TripRequest): Promise<void> {
-    const requestId = request.id;
+  /** To everyone who may have one on screen. It carries nothing, so each reads what they may. */
+  async requestChanged(work: Work, ...requests: TripRequest[]): Promise<void> {
     const offers = await work.tx.offer.findMany({
-      where: { requestId },
-      select: { driverId: true },
+      where: { requestId: { in: requests.map(({ id }) => id) } },
+      select: { requestId: true, driverId: true },
     });
-    const people = [
-      request.passengerId,
-      ...offers.map(({ driverId }) => driverId),
-      ...(await driversOnRoute(work.tx, request)),
-    ];
-    this.events.toRequestWatchers(work, people, { type: 'request.updated', requestId });
+    const driversOf = await driversOnRoutes(work.tx, requests);
+    for (const request of requests) {
+      const requestId = request.id;
+      const bidders = offers.filter((offer) => offer.requestId === requestId);
+      const people = [
+        request.passengerId,
+        ...bidders.map(({ driverId }) => driverId),
+        ...driversOf(request),
+      ];
+      this.events.toRequestWatchers(work, people, { type: 'request.updated', requestId });
+    }
   }
 
   /** To its two sides alone. Returns the offer as they see it. */

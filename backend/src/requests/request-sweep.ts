@@ -3,9 +3,9 @@ import { Database, type Work } from '../database/database.js';
 import { Prisma, type TripRequest } from '../generated/client.js';
 import { Sweeper } from '../sweep/sweeper.js';
 import { RequestClosing } from './request-closing.js';
-import { RequestNews } from './request-news.js';
+import { RequestNews, toPassenger } from './request-news.js';
 
-const BATCH = 50;
+const BATCH = 200;
 
 @Injectable()
 export class RequestSweep implements OnModuleInit {
@@ -18,37 +18,38 @@ export class RequestSweep implements OnModuleInit {
 
   onModuleInit(): void {
     this.sweeper.add('expire requests', (now) =>
-      this.forEachDue(Prisma.sql`"expiresAt" <= ${now} ORDER BY "expiresAt"`, (work, request) =>
-        this.closing.close(work, request, 'expired'),
+      this.withDue(Prisma.sql`"expiresAt" <= ${now} ORDER BY "expiresAt"`, (work, requests) =>
+        this.closing.closeEach(work, requests, 'expired'),
       ),
     );
     // Nobody is asked to choose a bid on a request that has already expired.
     this.sweeper.add('close auctions', (now) =>
-      this.forEachDue(
+      this.withDue(
         Prisma.sql`NOT "closeAnnounced" AND "endsAt" <= ${now} AND "expiresAt" > ${now}
           ORDER BY "endsAt"`,
-        (work, request) => this.announceClose(work, request),
+        (work, requests) => this.announceClose(work, requests),
       ),
     );
   }
 
   /** Skips the rows that another server holds, so each is handled once. */
-  private forEachDue(
+  private withDue(
     due: Prisma.Sql,
-    handle: (work: Work, request: TripRequest) => Promise<void>,
+    handle: (work: Work, requests: TripRequest[]) => Promise<void>,
   ): Promise<boolean> {
     return this.db.transact(async (work) => {
       const requests = await work.tx.$queryRaw<TripRequest[]>`
         SELECT * FROM trip_requests WHERE status = 'open' AND ${due}
         LIMIT ${BATCH} FOR NO KEY UPDATE SKIP LOCKED`;
-      for (const request of requests) await handle(work, request);
+      if (requests.length > 0) await handle(work, requests);
       return requests.length === BATCH;
     });
   }
 
-  private async announceClose(work: Work, request: TripRequest): Promise<void> {
-    await work.tx.tripRequest.update({ where: { id: request.id }, data: { closeAnnounced: true } });
-    await this.news.notify(work, request, [request.passengerId], 'auction_closed');
-    await this.news.requestChanged(work, request);
+  private async announceClose(work: Work, requests: TripRequest[]): Promise<void> {
+    const where = { id: { in: requests.map(({ id }) => id) } };
+    await work.tx.tripRequest.updateMany({ where, data: { closeAnnounced: true } });
+    await this.news.notifyEach(work, requests.map(toPassenger), 'auction_closed');
+    await this.news.requestChanged(work, ...requests);
   }
 }
