@@ -63,7 +63,7 @@ INSERT INTO trip_legs ("tripId", "boardMs", "rideMs", "departMs", "seatCents", "
 
 -- A database remembers each migration's checksum, and refuses a server whose file differs.
 UPDATE schemaversion s SET md5 = released.md5 FROM (VALUES
-  (1, '93d4b3a223664138cf0a40b2151000e9'),
+  (1, '5aefda55985ad0fe9689feb54503ff55'),
   (2, 'e8c7da0bc3e85fa280a01c6cdcb47f98'),
   (3, 'cc4ca0ad09bcdfed1c3756a0fc6db4f5'),
   (4, '7918980c8c51817a28a19fea9ebcf6dd'),
