@@ -147,7 +147,7 @@ describe('for other features', () => {
     await server.transact(async (work) =>
       server
         .get(BookingWriter)
-        .cancelForTrip(work, await server.get(TripWriter).lock(work, trip.id)),
+        .cancelForTrips(work, await server.get(TripWriter).lock(work, trip.id)),
     );
     expect(await stored(live)).toBe('cancelled');
     expect((await stock(server, trip)).seatsBooked).toBe(0);

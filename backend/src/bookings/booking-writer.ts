@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Booking } from '@sekka/contract';
 import { Clock } from '../common/clock.js';
 import type { Work } from '../database/database.js';
-import type { Trip } from '../generated/client.js';
+import type { Prisma } from '../generated/client.js';
 import { RegionService } from '../region/region.service.js';
 import { BookingLedger } from './booking-ledger.js';
 import { IS_LIVE } from './booking-pages.js';
@@ -10,6 +10,10 @@ import { type AcceptedOffer, offerBookingRow } from './booking-row.js';
 import { presentBooking } from './booking.view.js';
 
 type Ids = { id: string }[];
+
+function onTrips(trips: Ids): Prisma.BookingWhereInput {
+  return { tripId: { in: trips.map(({ id }) => id) } };
+}
 
 /** What other features do to bookings, inside their own transactions. */
 @Injectable()
@@ -30,21 +34,21 @@ export class BookingWriter {
     return presentBooking({ ...row, driver }, { userId: row.passengerId, now, regions });
   }
 
-  /** Rejects a locked trip's overdue pending bookings ahead of the sweep; says if there were any. */
-  async expireOverdue(work: Work, trip: Pick<Trip, 'id'>): Promise<boolean> {
+  /** Rejects locked trips' overdue pending bookings ahead of the sweep; says if there were any. */
+  async expireOverdue(work: Work, ...trips: Ids): Promise<boolean> {
     const overdue = await work.tx.booking.findMany({
-      where: { tripId: trip.id, status: 'pending', dueAt: { lte: this.clock.now() } },
+      where: { ...onTrips(trips), status: 'pending', dueAt: { lte: this.clock.now() } },
       select: { id: true },
     });
     await this.ledger.move(work, overdue, 'expire');
     return overdue.length > 0;
   }
 
-  /** Cancels a locked trip's live bookings. The caller then sets the trip's status. */
-  async cancelForTrip(work: Work, trip: Pick<Trip, 'id'>): Promise<void> {
-    await this.expireOverdue(work, trip);
+  /** Cancels locked trips' live bookings. The caller then sets the trips' status. */
+  async cancelForTrips(work: Work, ...trips: Ids): Promise<void> {
+    await this.expireOverdue(work, ...trips);
     const all = await work.tx.booking.findMany({
-      where: { tripId: trip.id },
+      where: onTrips(trips),
       select: { id: true },
     });
     await this.ledger.move(work, all, 'dropWithTrip');

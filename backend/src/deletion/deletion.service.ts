@@ -13,6 +13,8 @@ import { TripWriter } from '../trips/trip-writer.js';
 import { statusAt } from '../trips/trip.view.js';
 import { eraseTraces } from './erasure.js';
 
+const TRIPS_AT_ONCE = 200;
+
 const NOBODY = {
   phone: null,
   name: '',
@@ -81,19 +83,23 @@ export class DeletionService {
     });
   }
 
-  /** A transaction each, since a large operator's would outlast a single one's time limit. */
+  /** In batches, since a large operator's would outlast one transaction's time limit. */
   private async cancelTrips(driverId: string): Promise<void> {
     const unfinished = await this.db.client.trip.findMany({
       where: { driverId, status: { in: ['draft', 'published', 'full'] } },
       orderBy: { departAt: 'asc' },
       select: { id: true },
     });
-    for (const { id } of unfinished) {
+    for (let first = 0; first < unfinished.length; first += TRIPS_AT_ONCE) {
+      const ids = unfinished.slice(first, first + TRIPS_AT_ONCE).map(({ id }) => id);
       await this.db.transact(async (work) => {
-        const trip = await this.trips.lock(work, id);
-        if (trip && isUpToDriver(statusAt(trip, this.clock.now()))) {
-          await this.cancellation.cancel(work, trip);
-        }
+        await this.trips.lockAll(work, ids);
+        const trips = await work.tx.trip.findMany({ where: { id: { in: ids } } });
+        const now = this.clock.now();
+        await this.cancellation.cancel(
+          work,
+          trips.filter((trip) => isUpToDriver(statusAt(trip, now))),
+        );
       });
     }
   }

@@ -66,7 +66,8 @@ export class PublishingService {
       if (trip?.driverId !== driverId) throw new ApiError('not_found');
       if (trip.status === 'cancelled') return trip;
       this.requireNotOver(trip);
-      return this.cancellation.cancel(work, trip);
+      await this.cancellation.cancel(work, [trip]);
+      return { ...trip, status: 'cancelled', seatsBooked: 0 };
     });
   }
 

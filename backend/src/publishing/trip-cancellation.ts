@@ -11,14 +11,16 @@ export class TripCancellation {
     private readonly bookings: BookingWriter,
   ) {}
 
-  /** Cancels a locked trip and its bookings. A draft is deleted, as a cancelled trip is public. */
-  async cancel(work: Work, trip: Trip): Promise<Trip> {
-    if (trip.status === 'draft') {
-      await work.tx.trip.delete({ where: { id: trip.id } });
-    } else {
-      await this.bookings.cancelForTrip(work, trip);
-      await this.trips.setStatus(work, [trip.id], 'cancelled');
-    }
-    return { ...trip, status: 'cancelled', seatsBooked: 0 };
+  /** Cancels locked trips and their bookings. A draft is deleted, as a cancelled trip is public. */
+  async cancel(work: Work, trips: Trip[]): Promise<void> {
+    const drafts = trips.filter(({ status }) => status === 'draft').map(({ id }) => id);
+    await work.tx.trip.deleteMany({ where: { id: { in: drafts } } });
+    const onSale = trips.filter(({ status }) => status !== 'draft');
+    await this.bookings.cancelForTrips(work, ...onSale);
+    await this.trips.setStatus(
+      work,
+      onSale.map(({ id }) => id),
+      'cancelled',
+    );
   }
 }

@@ -78,6 +78,11 @@ export class TripWriter {
     return trip ?? null;
   }
 
+  async lockAll({ tx }: Work, ids: string[]): Promise<void> {
+    await tx.$executeRaw`
+      SELECT FROM trips WHERE id = ANY(${ids}::uuid[]) ORDER BY id FOR NO KEY UPDATE`;
+  }
+
   changeTerms(work: Work, id: string, terms: TripTerms): Promise<Trip[]> {
     return this.change(work, [id], {
       ...terms,
@@ -128,14 +133,13 @@ export class TripWriter {
     await rebuildSearchRows(work, await this.lockComing(work, { driverId }));
   }
 
-  private async lockComing({ tx }: Work, where: Prisma.TripWhereInput): Promise<string[]> {
+  private async lockComing(work: Work, where: Prisma.TripWhereInput): Promise<string[]> {
     // Drafts too, as one may be being published at this moment.
     const status = { in: ['draft', 'published', 'full'] satisfies TripStatus[] };
     const ids = idsOf(
-      await tx.trip.findMany({ where: { ...where, status }, select: { id: true } }),
+      await work.tx.trip.findMany({ where: { ...where, status }, select: { id: true } }),
     );
-    await tx.$executeRaw`
-      SELECT FROM trips WHERE id = ANY(${ids}::uuid[]) ORDER BY id FOR NO KEY UPDATE`;
+    await this.lockAll(work, ids);
     return ids;
   }
 
