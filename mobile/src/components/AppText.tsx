@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useIsRtl } from '../i18n/language';
 import { directionProps, textAlign } from '../platform/direction';
+import { glyphRoom } from '../platform/glyphRoom';
 import { type ColorName, colors, type, type TypeVariant } from '../theme';
 
 export interface AppTextProps extends TextProps {
@@ -24,5 +25,11 @@ export function AppText({
     writingDirection: rtl ? 'rtl' : 'ltr',
     flexShrink: 1,
   } as const;
-  return <Text {...directionProps(rtl)} {...rest} style={[type[variant], look, style]} />;
+  return (
+    <Text
+      {...directionProps(rtl)}
+      {...rest}
+      style={[type[variant], glyphRoom(variant), look, style]}
+    />
+  );
 }
