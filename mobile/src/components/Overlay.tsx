@@ -41,6 +41,12 @@ export function Overlay({ label, onClose, style, children }: OverlayProps): Reac
 }
 
 const styles = StyleSheet.create({
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  // A browser's focus lands here first, and would outline the whole page.
+  scrim: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: colors.scrim,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   column: { flex: 1, ...layout.column, overflow: 'hidden', pointerEvents: 'box-none' },
 });
