@@ -79,7 +79,8 @@ export class OffersService {
       const offer = await work.tx.offer.findUniqueOrThrow({ where: { id }, include: OFFER_PARTS });
       if (offer.status === 'withdrawn') return presentOffer(offer, request, this.reader.setting());
       requireTakesOffers(request, this.clock.now());
-      return this.closing.withdraw(work, request, offer);
+      const [withdrawn] = await this.closing.withdraw(work, [request], driverId);
+      return found(withdrawn);
     });
   }
 

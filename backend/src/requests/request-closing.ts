@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Offer as OfferReply } from '@sekka/contract';
 import { Clock } from '../common/clock.js';
 import type { Work } from '../database/database.js';
-import type { Offer, TripRequest } from '../generated/client.js';
+import type { TripRequest } from '../generated/client.js';
 import { requestStatusAt } from './deadlines.js';
 import { RequestNews, type Told, toPassenger } from './request-news.js';
 import { OFFER_PARTS } from './request.view.js';
@@ -49,15 +49,21 @@ export class RequestClosing {
     await this.news.requestChanged(work, ...requests);
   }
 
-  async withdraw(work: Work, request: TripRequest, { id }: Offer): Promise<OfferReply> {
-    const offer = await work.tx.offer.update({
-      where: { id },
+  /** Withdraws a driver's active offer on each of the requests that has one. */
+  async withdraw(work: Work, requests: TripRequest[], driverId: string): Promise<OfferReply[]> {
+    const offers = await work.tx.offer.updateManyAndReturn({
+      where: { requestId: { in: requests.map(({ id }) => id) }, driverId, status: 'active' },
       data: { status: 'withdrawn', updatedAt: this.clock.now() },
       include: OFFER_PARTS,
     });
-    await this.news.notify(work, request, [request.passengerId], 'offer_withdrawn');
-    if (request.mode === 'auction') await this.news.requestChanged(work, request);
-    return this.news.offerChanged(work, request, offer);
+    const offerOn = new Map(offers.map((offer) => [offer.requestId, offer]));
+    const left = requests.filter(({ id }) => offerOn.has(id));
+    await this.news.notifyEach(work, left.map(toPassenger), 'offer_withdrawn');
+    await this.news.requestChanged(work, ...left.filter(({ mode }) => mode === 'auction'));
+    return left.flatMap((request) => {
+      const offer = offerOn.get(request.id);
+      return offer ? this.news.offerChanged(work, request, offer) : [];
+    });
   }
 
   /** For a deleted account: its open requests and active offers, even after an auction's end. */
@@ -68,17 +74,16 @@ export class RequestClosing {
         UNION
         SELECT "requestId" FROM offers WHERE "driverId" = ${userId}::uuid AND status = 'active'
       ) ORDER BY id FOR NO KEY UPDATE`;
-    for (const request of requests) {
-      if (requestStatusAt(request, this.clock.now()) === 'expired') {
-        await this.close(work, request, 'expired');
-      } else if (request.passengerId === userId) {
-        await this.close(work, request, 'cancelled');
-      } else {
-        const offer = await work.tx.offer.findFirst({
-          where: { requestId: request.id, driverId: userId, status: 'active' },
-        });
-        if (offer) await this.withdraw(work, request, offer);
-      }
-    }
+    const now = this.clock.now();
+    const isExpired = (request: TripRequest): boolean =>
+      requestStatusAt(request, now) === 'expired';
+    const open = requests.filter((request) => !isExpired(request));
+    await this.closeEach(work, requests.filter(isExpired), 'expired');
+    await this.closeEach(
+      work,
+      open.filter(({ passengerId }) => passengerId === userId),
+      'cancelled',
+    );
+    await this.withdraw(work, open, userId);
   }
 }

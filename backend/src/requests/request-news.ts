@@ -63,17 +63,19 @@ export class RequestNews {
 
   /** To everyone who may have one on screen. It carries nothing, so each reads what they may. */
   async requestChanged(work: Work, ...requests: TripRequest[]): Promise<void> {
+    if (requests.length === 0) return;
     const offers = await work.tx.offer.findMany({
       where: { requestId: { in: requests.map(({ id }) => id) } },
       select: { requestId: true, driverId: true },
     });
     const driversOf = await driversOnRoutes(work.tx, requests);
+    const bidders = new Map(requests.map(({ id }): [string, string[]] => [id, []]));
+    for (const { requestId, driverId } of offers) bidders.get(requestId)?.push(driverId);
     for (const request of requests) {
       const requestId = request.id;
-      const bidders = offers.filter((offer) => offer.requestId === requestId);
       const people = [
         request.passengerId,
-        ...bidders.map(({ driverId }) => driverId),
+        ...(bidders.get(requestId) ?? []),
         ...driversOf(request),
       ];
       this.events.toRequestWatchers(work, people, { type: 'request.updated', requestId });
