@@ -6,6 +6,7 @@ import {
   type BookingRole,
   type NotificationKind,
 } from '@sekka/contract';
+import { columnList } from '../database/columns.js';
 import type { Work } from '../database/database.js';
 import { PREPARED } from '../database/postgres.js';
 import { type Booking, Prisma } from '../generated/client.js';
@@ -40,8 +41,7 @@ const NEWS_FIELDS = [
 ] as const;
 type News = Pick<Booking, (typeof NEWS_FIELDS)[number]>;
 
-const quoted = (columns: readonly string[]): string => columns.map((name) => `"${name}"`).join();
-const COLUMNS = quoted(Object.values(Prisma.BookingScalarFieldEnum));
+const COLUMNS = columnList(Prisma.BookingScalarFieldEnum);
 
 const ADD = `${PREPARED}
   INSERT INTO bookings (${COLUMNS})
@@ -51,7 +51,7 @@ const ADD = `${PREPARED}
 const MOVE = `
   UPDATE bookings SET status = $2::"BookingStatus"
   WHERE id = ANY($1::uuid[]) AND status::text = ANY($3::text[])
-  RETURNING ${quoted(NEWS_FIELDS)}`;
+  RETURNING ${columnList(NEWS_FIELDS)}`;
 
 function audienceOfNew({ status, tripId }: News): Audience {
   if (status === 'pending') return { driver: 'booking_requested' };

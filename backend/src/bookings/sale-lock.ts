@@ -1,5 +1,6 @@
 import type { User as Account } from '@sekka/contract';
 import { ApiError, found } from '../common/api-error.js';
+import { columnList } from '../database/columns.js';
 import type { Work } from '../database/database.js';
 import { PREPARED } from '../database/postgres.js';
 import { Prisma, type Trip } from '../generated/client.js';
@@ -12,11 +13,11 @@ export interface LockedSale extends Trip {
   vehicle: BookedVehicle;
 }
 
-const TRIP_COLUMNS = Object.values(Prisma.TripScalarFieldEnum).map((column) => `t."${column}"`);
+const TRIP_COLUMNS = columnList(Prisma.TripScalarFieldEnum, 't.');
 
 // After a wait PostgreSQL reads only the locked rows again, so `seen` is as old as the vehicle.
 const LOCK_SALE = `${PREPARED}
-  SELECT ${TRIP_COLUMNS.join()}, to_json(d) AS driver, to_json(v) AS vehicle,
+  SELECT ${TRIP_COLUMNS}, to_json(d) AS driver, to_json(v) AS vehicle,
     json_build_object('idStatus', p."idStatus", 'deleted', p."deletedAt" IS NOT NULL) AS passenger,
     seen.version <> t.version AS "editedMeanwhile"
   FROM trips t, users p, trips seen

@@ -15,6 +15,7 @@ import { Clock } from '../common/clock.js';
 import { Database, type Work } from '../database/database.js';
 import type { Trip } from '../generated/client.js';
 import { RegionService } from '../region/region.service.js';
+import { utcDay } from '../region/zone.js';
 import { TripWriter } from '../trips/trip-writer.js';
 import { statusAt } from '../trips/trip.view.js';
 import { BookingLedger } from './booking-ledger.js';
@@ -37,7 +38,7 @@ function checkTerms(trip: LockedSale, order: Order & Wanted, now: Date): void {
   if (trip.driverId === order.passengerId) throw new ApiError('own_trip');
   if (!mayBook(trip.passenger)) throw new ApiError('verification_required');
   const onSale = ['published', 'full'].includes(statusAt(trip, now));
-  if (!onSale || !mayDrive(trip.driver, trip.travelDay.toISOString().slice(0, 10))) {
+  if (!onSale || !mayDrive(trip.driver, utcDay(trip.travelDay))) {
     throw new ApiError('booking_closed');
   }
   if (trip.version !== (order.expectedVersion ?? trip.version)) throw new ApiError('terms_changed');

@@ -69,9 +69,14 @@ export function offsetAt(zone: string, at: Date): number {
   return stepsInYear(zone, at.getUTCFullYear()).findLast(({ from }) => from <= ms)?.offset ?? NaN;
 }
 
+/** `YYYY-MM-DD` in UTC, which is how a `date` column is read. */
+export function utcDay(at: Date): string {
+  return at.toISOString().slice(0, 10);
+}
+
 /** The calendar day, `YYYY-MM-DD`, on which an instant falls in a zone. */
 export function dayIn(zone: string, at: Date): string {
-  return new Date(at.getTime() + offsetAt(zone, at) * MINUTE_MS).toISOString().slice(0, 10);
+  return utcDay(new Date(at.getTime() + offsetAt(zone, at) * MINUTE_MS));
 }
 
 /** Days since 1970, in which the calendar is plain arithmetic whatever the clocks do. */
@@ -80,7 +85,7 @@ export function dayNumber(day: string): number {
 }
 
 export function dayOfNumber(number: number): string {
-  return new Date(number * DAY_MS).toISOString().slice(0, 10);
+  return utcDay(new Date(number * DAY_MS));
 }
 
 /** The first instant of a numbered day in a zone, also where midnight is skipped or repeated. */

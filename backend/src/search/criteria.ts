@@ -1,4 +1,11 @@
-import { DAY_MS, type filterQuery, LIMITS, MAX_PRICE, MINUTE_MS } from '@sekka/contract';
+import {
+  DAY_MINUTES,
+  DAY_MS,
+  type filterQuery,
+  LIMITS,
+  MAX_PRICE,
+  MINUTE_MS,
+} from '@sekka/contract';
 import type { z } from 'zod';
 import { ApiError } from '../common/api-error.js';
 import type { RegionService } from '../region/region.service.js';
@@ -11,7 +18,7 @@ import {
 } from '../region/zone.js';
 import { amenityBit, toCents } from '../trips/search-rows.js';
 import type { Ends } from '../trips/trip.view.js';
-import { DAY_MINUTES, type Shape } from './legs.sql.js';
+import type { Shape } from './legs.sql.js';
 import { listOf, type Values } from './statement.js';
 
 export type FilterQuery = z.output<typeof filterQuery>;

@@ -1,7 +1,5 @@
-import { DAY_MS, type DroppableFilter, MINUTE_MS, type Tally } from '@sekka/contract';
+import { DAY_MINUTES, DAY_MS, type DroppableFilter, MINUTE_MS, type Tally } from '@sekka/contract';
 import { fromCents } from '../trips/search-rows.js';
-
-export const DAY_MINUTES = DAY_MS / MINUTE_MS;
 
 /** Which ends a search names. Each has its own index. */
 export const SHAPES = ['between', 'from', 'into'] as const;

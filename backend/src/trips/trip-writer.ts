@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { TripStatus } from '@sekka/contract';
 import { Clock } from '../common/clock.js';
+import { columnList } from '../database/columns.js';
 import type { Work } from '../database/database.js';
 import { PREPARED } from '../database/postgres.js';
 import { Prisma, type Trip } from '../generated/client.js';
@@ -43,9 +44,9 @@ export interface NewTrip extends TripTerms {
 
 type Schedule = Pick<Trip, 'stopTimes' | 'stopEstimated' | 'travelDay'>;
 
-const TRIP_COLUMNS = Object.values(Prisma.TripScalarFieldEnum).map((column) => `"${column}"`);
+const TRIP_COLUMNS = columnList(Prisma.TripScalarFieldEnum);
 const LOCK_TRIP = `${PREPARED}
-  SELECT ${TRIP_COLUMNS.join()} FROM trips WHERE id = $1::uuid FOR NO KEY UPDATE`;
+  SELECT ${TRIP_COLUMNS} FROM trips WHERE id = $1::uuid FOR NO KEY UPDATE`;
 
 /**
  * Every change to a trip goes through here, which keeps the search rows true in the same

@@ -1,13 +1,14 @@
 import { mayBook, mayDrive } from '@sekka/contract';
 import { ApiError } from '../common/api-error.js';
+import { columnList } from '../database/columns.js';
 import type { Work } from '../database/database.js';
 import { PREPARED } from '../database/postgres.js';
 import { Prisma, type User } from '../generated/client.js';
 import { licenceDay } from './user.view.js';
 
-const USER_COLUMNS = Object.values(Prisma.UserScalarFieldEnum).map((column) => `"${column}"`);
+const USER_COLUMNS = columnList(Prisma.UserScalarFieldEnum);
 const HOLD_USER = `${PREPARED}
-  SELECT ${USER_COLUMNS.join()} FROM users WHERE id = $1::uuid AND "deletedAt" IS NULL FOR KEY SHARE`;
+  SELECT ${USER_COLUMNS} FROM users WHERE id = $1::uuid AND "deletedAt" IS NULL FOR KEY SHARE`;
 
 /**
  * The caller's account, which cannot be deleted until the transaction ends. A write that adds

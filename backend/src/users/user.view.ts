@@ -1,5 +1,6 @@
 import type { PublicDriver, User } from '@sekka/contract';
 import type { User as UserRow } from '../generated/client.js';
+import { utcDay } from '../region/zone.js';
 
 type Rated = Pick<UserRow, 'ratingSum' | 'ratingCount'>;
 export type DriverFacts = Rated &
@@ -19,7 +20,7 @@ export function firstName(name: string): string {
 }
 
 export function licenceDay(user: UserRow): string | null {
-  return user.licenceExpiresOn?.toISOString().slice(0, 10) ?? null;
+  return user.licenceExpiresOn && utcDay(user.licenceExpiresOn);
 }
 
 export function presentUser(user: UserRow, isReviewer: boolean): User {

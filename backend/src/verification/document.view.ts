@@ -1,5 +1,6 @@
 import type { IdentityDocument } from '@sekka/contract';
 import type { Document } from '../generated/client.js';
+import { utcDay } from '../region/zone.js';
 
 /** As its owner sees it, who is not told which reviewer decided. */
 export function presentDocument(row: Document): IdentityDocument {
@@ -8,7 +9,7 @@ export function presentDocument(row: Document): IdentityDocument {
     userId: row.userId,
     kind: row.kind,
     fileKey: row.fileKey,
-    expiresOn: row.expiresOn?.toISOString().slice(0, 10) ?? null,
+    expiresOn: row.expiresOn && utcDay(row.expiresOn),
     status: row.status,
     reason: row.reason,
     reviewedBy: null,

@@ -18,6 +18,7 @@ export type Language = (typeof LANGUAGES)[number];
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MINUTES = DAY_MS / MINUTE_MS;
 
 // Control characters and half surrogate pairs, which PostgreSQL cannot store.
 const UNSTORABLE = /(?![\n\r\t])[\p{Cc}\p{Cs}]/u;

@@ -1,6 +1,7 @@
 import {
   AMENITIES,
   type CityIndex,
+  DAY_MINUTES,
   type DroppableFilter,
   type SearchInput,
   searchQuery,
@@ -14,8 +15,6 @@ export type SearchField = keyof SearchParams;
 export type ChangeSearch = (change: SearchParams) => void;
 /** The problem with each field of a link that cannot be used. */
 export type LinkFaults = Partial<Record<SearchField, string>>;
-
-export const DAY_MINUTES = 24 * 60;
 
 const FILTER_FIELDS: Record<DroppableFilter, SearchField[]> = {
   type: ['type'],

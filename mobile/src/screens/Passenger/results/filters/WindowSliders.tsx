@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { DAY_MINUTES } from '@sekka/contract';
 import { AppText } from '../../../../components/AppText';
 import { Row, Stack } from '../../../../components/Stack';
 import { useFiltersText } from '../../../../i18n/text/filters';
 import { Slider } from '../../../../platform/Slider';
-import { type ChangeSearch, clockText, DAY_MINUTES, windowParams } from '../searchParams';
+import { type ChangeSearch, clockText, windowParams } from '../searchParams';
 
 const STEP = 30;
 
